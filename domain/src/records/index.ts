@@ -1,0 +1,10 @@
+export * from './accommodation.ts';
+export * from './entities.ts';
+export * from './expense.ts';
+export * as fields from './fields.ts';
+export * from './photo.ts';
+export * from './place.ts';
+export * from './stage.ts';
+export * from './track.ts';
+export * from './trip.ts';
+export * from './vehicle.ts';

@@ -1,0 +1,3 @@
+module.exports = require('./jestProject')('ios', [
+  '<rootDir>/src/**/*.test.ts?(x)',
+]);

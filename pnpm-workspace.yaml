@@ -1,0 +1,13 @@
+packages:
+  - domain
+  - frontend
+  - backend
+nodeLinker: hoisted
+allowBuilds:
+  node: true
+  esbuild: true
+  unrs-resolver: true
+overrides:
+  '@react-native/metro-config': 0.86.3
+minimumReleaseAgeExclude:
+  - zod@4.7.3
