@@ -1,0 +1,2 @@
+export * from './tripOrder.ts';
+export * from './tripStatus.ts';

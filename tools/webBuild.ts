@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { FRONTEND, ROOT, runExpo } from './expo.ts';
+
+const WEB_BUILD = join(FRONTEND, 'dist', 'web');
+const FINGERPRINT_FILE = `${WEB_BUILD}.fingerprint`;
+
+function fingerprintOfSources(): string {
+  const sources = globSync(
+    [
+      'pnpm-lock.yaml',
+      'domain/src/**/*.*',
+      'frontend/*.{js,ts,css}',
+      'frontend/{src,assets,public,tools}/**/*.*',
+    ],
+    { cwd: ROOT, exclude: ['**/*.test.*'] }
+  );
+  const hash = createHash('sha256');
+  for (const source of sources.sort()) {
+    hash.update(source).update(readFileSync(join(ROOT, source)));
+  }
+  return hash.digest('hex');
+}
+
+/** Returns the folder that holds the web app, built from today's sources. */
+export async function buildWebIfStale(): Promise<string> {
+  const isFresh =
+    existsSync(join(WEB_BUILD, 'index.html')) &&
+    existsSync(FINGERPRINT_FILE) &&
+    readFileSync(FINGERPRINT_FILE, 'utf8') === fingerprintOfSources();
+  if (!isFresh) {
+    runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
+    writeFileSync(FINGERPRINT_FILE, fingerprintOfSources());
+  }
+  return WEB_BUILD;
+}
+
+if (import.meta.main) await buildWebIfStale();
