@@ -1,0 +1,3 @@
+export * from './distance.ts';
+export * from './position.ts';
+export * from './readCoordinates.ts';
