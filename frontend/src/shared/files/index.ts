@@ -1,0 +1,3 @@
+export { pickFile } from './pickFile';
+export { shareFile } from './shareFile';
+export type { OutgoingFile, PickedFile } from './types';

@@ -1,0 +1,6 @@
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async (uri) => {
+    if (!uri.startsWith('file://'))
+      throw new Error('Only local file URLs are supported');
+  }),
+}));
