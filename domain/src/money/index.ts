@@ -1,1 +1,3 @@
+export * from './currencies.ts';
 export * from './hundredths.ts';
+export * from './typedNumber.ts';
