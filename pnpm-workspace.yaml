@@ -6,6 +6,7 @@ nodeLinker: hoisted
 allowBuilds:
   node: true
   esbuild: true
+  exifreader: false
   unrs-resolver: true
 overrides:
   '@react-native/metro-config': 0.86.3
