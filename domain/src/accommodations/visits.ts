@@ -1,0 +1,44 @@
+import { distanceKm } from '../geo/index.ts';
+import type { Accommodation } from '../records/index.ts';
+import { foldText } from '../text/index.ts';
+import { byCheckIn, isCancelled } from './nights.ts';
+
+export const SAME_PLACE_KM = 0.15;
+
+type Located = Pick<Accommodation, 'name' | 'lat' | 'lon' | 'osmId'>;
+
+export function positionOf({
+  lat,
+  lon,
+}: Pick<Accommodation, 'lat' | 'lon'>): { lat: number; lon: number } | undefined {
+  return lat === undefined || lon === undefined ? undefined : { lat, lon };
+}
+
+/** The same OSM id, or within 150 m, or the same name where one has no position. */
+export function samePlaceAs(place: Located): (other: Located) => boolean {
+  const here = positionOf(place);
+  const name = foldText(place.name);
+  return (other) => {
+    if (place.osmId && place.osmId === other.osmId) return true;
+    const there = positionOf(other);
+    if (here && there) return distanceKm(here, there) <= SAME_PLACE_KM;
+    return name !== '' && name === foldText(other.name);
+  };
+}
+
+/** The latest first. A cancelled booking was no visit. */
+export function earlierVisits(
+  visit: Located & Pick<Accommodation, 'id' | 'checkIn'>,
+  accommodations: readonly Accommodation[]
+): Accommodation[] {
+  const isSamePlace = samePlaceAs(visit);
+  return accommodations
+    .filter(
+      (other) =>
+        other.checkIn < visit.checkIn &&
+        other.id !== visit.id &&
+        !isCancelled(other) &&
+        isSamePlace(other)
+    )
+    .sort((a, b) => byCheckIn(b, a));
+}
