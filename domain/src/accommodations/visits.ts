@@ -1,28 +1,21 @@
-import { distanceKm } from '../geo/index.ts';
+import { distanceKm, positionOf } from '../geo/index.ts';
 import type { Accommodation } from '../records/index.ts';
-import { foldText } from '../text/index.ts';
+import { foldForSearch } from '../text/index.ts';
 import { byCheckIn, isCancelled } from './nights.ts';
 
 export const SAME_PLACE_KM = 0.15;
 
 type Located = Pick<Accommodation, 'name' | 'lat' | 'lon' | 'osmId'>;
 
-export function positionOf({
-  lat,
-  lon,
-}: Pick<Accommodation, 'lat' | 'lon'>): { lat: number; lon: number } | undefined {
-  return lat === undefined || lon === undefined ? undefined : { lat, lon };
-}
-
 /** The same OSM id, or within 150 m, or the same name where one has no position. */
 export function samePlaceAs(place: Located): (other: Located) => boolean {
   const here = positionOf(place);
-  const name = foldText(place.name);
+  const name = foldForSearch(place.name);
   return (other) => {
     if (place.osmId && place.osmId === other.osmId) return true;
     const there = positionOf(other);
     if (here && there) return distanceKm(here, there) <= SAME_PLACE_KM;
-    return name !== '' && name === foldText(other.name);
+    return name !== '' && name === foldForSearch(other.name);
   };
 }
 
