@@ -8,7 +8,11 @@ import {
 } from './summary.ts';
 import { anAccommodation, aPayment, between } from './testing/examples.ts';
 
-function kindsOn(today: string, fields: Partial<Accommodation>, expenses: Expense[] = []) {
+function kindsOn(
+  today: string,
+  fields: Partial<Accommodation>,
+  expenses: Expense[] = []
+) {
   const accommodations = [anAccommodation({ price: 20, ...fields })];
   const matters = needingAttention(accommodations, expenses, today);
   if (matters.length) {
@@ -24,7 +28,9 @@ test.each([
   ['2026-04-20', ['free_cancellation']],
   ['2026-04-21', []],
 ])('free cancellation until 20 April, seen on %s', (today, kinds) => {
-  expect(kindsOn(today, { freeCancellationUntil: '2026-04-20' })).toEqual(kinds);
+  expect(kindsOn(today, { freeCancellationUntil: '2026-04-20' })).toEqual(
+    kinds
+  );
 });
 
 test('a balance is listed until it is paid or the day of leaving has passed', () => {
@@ -42,13 +48,20 @@ test('without a price, a balance is listed up to its day', () => {
 });
 
 test('a request is listed however far ahead, until check-in has passed', () => {
-  expect(kindsOn('2025-10-01', { bookingStatus: 'requested' })).toEqual(['unconfirmed']);
+  expect(kindsOn('2025-10-01', { bookingStatus: 'requested' })).toEqual([
+    'unconfirmed',
+  ]);
   expect(kindsOn('2026-05-02', { bookingStatus: 'requested' })).toEqual([]);
 });
 
 test('a cancelled booking needs no attention', () => {
-  const deadlines = { balanceDueOn: '2026-04-20', freeCancellationUntil: '2026-04-20' };
-  expect(kindsOn('2026-04-19', { ...deadlines, bookingStatus: 'cancelled' })).toEqual([]);
+  const deadlines = {
+    balanceDueOn: '2026-04-20',
+    freeCancellationUntil: '2026-04-20',
+  };
+  expect(
+    kindsOn('2026-04-19', { ...deadlines, bookingStatus: 'cancelled' })
+  ).toEqual([]);
 });
 
 describe("a trip's summary", () => {
@@ -63,13 +76,21 @@ describe("a trip's summary", () => {
   });
 
   test('gives nights per year, counting once a night that two trips share', () => {
-    const other = summariseAccommodations([between('2026-01-01', '2026-01-04')], []);
+    const other = summariseAccommodations(
+      [between('2026-01-01', '2026-01-04')],
+      []
+    );
     expect(summarisedNights([summary, other], 2025)).toBe(4);
     expect(summarisedNights([summary, other], 2026)).toBe(3);
   });
 
   test('tells on which days the trip is worth loading for tonight', () => {
     const days = ['2025-12-27', '2025-12-28', '2026-01-02', '2026-01-03'];
-    expect(days.map((day) => mayHoldTonight(summary, day))).toEqual([false, true, true, false]);
+    expect(days.map((day) => mayHoldTonight(summary, day))).toEqual([
+      false,
+      true,
+      true,
+      false,
+    ]);
   });
 });

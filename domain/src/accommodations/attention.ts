@@ -47,13 +47,24 @@ export function openMatters(
     const { id, checkIn, freeCancellationUntil, balanceDueOn } = accommodation;
     if (freeCancellationUntil) {
       const day = freeCancellationUntil;
-      matters.push({ kind: 'free_cancellation', accommodation, day, until: day });
+      matters.push({
+        kind: 'free_cancellation',
+        accommodation,
+        day,
+        until: day,
+      });
     }
     const balance =
-      balanceDueOn && balanceMatter(accommodation, balanceDueOn, payments.get(id));
+      balanceDueOn &&
+      balanceMatter(accommodation, balanceDueOn, payments.get(id));
     if (balance) matters.push(balance);
     if (accommodation.bookingStatus === 'requested') {
-      matters.push({ kind: 'unconfirmed', accommodation, day: checkIn, until: checkIn });
+      matters.push({
+        kind: 'unconfirmed',
+        accommodation,
+        day: checkIn,
+        until: checkIn,
+      });
     }
   }
   return matters.sort((a, b) => compareDays(a.day, b.day));

@@ -4,7 +4,8 @@ import { type Accommodation, type Extra } from '../records/index.ts';
 import { billOf, needsTotalPrice } from './bill.ts';
 import { anAccommodation, anyAmount } from './testing/examples.ts';
 
-const threeNights = (fields: Partial<Accommodation>) => billOf(anAccommodation(fields));
+const threeNights = (fields: Partial<Accommodation>) =>
+  billOf(anAccommodation(fields));
 const metered = (fields: Partial<Extra>): Extra[] => [
   { kind: 'electricity', basis: 'per_unit', amount: 0.65, ...fields },
 ];
@@ -17,7 +18,11 @@ test('a price per night is multiplied, a total price is not', () => {
 
 test('a day visit at a price per night costs nothing, and hints at a total price', () => {
   const dayVisit = anAccommodation({ checkOut: '2026-05-01', price: 20 });
-  expect(billOf(dayVisit)).toMatchObject({ nights: 0, total: 0, isFree: false });
+  expect(billOf(dayVisit)).toMatchObject({
+    nights: 0,
+    total: 0,
+    isFree: false,
+  });
   expect(needsTotalPrice(dayVisit)).toBe(true);
   expect(needsTotalPrice({ ...dayVisit, priceBasis: 'total' })).toBe(false);
 });
@@ -33,20 +38,31 @@ test('a campsite bill adds up line by line', () => {
       ...metered({ amount: 0.8, quantity: 12 }),
     ],
   });
-  expect(bill.lines.map(({ amount }) => amount)).toEqual([30, 42, 9, 3, 3, 9.6]);
+  expect(bill.lines.map(({ amount }) => amount)).toEqual([
+    30, 42, 9, 3, 3, 9.6,
+  ]);
   expect(bill.total).toBe(96.6);
 });
 
 test('a line without its own headcount takes that of the accommodation', () => {
-  const extras: Extra[] = [{ kind: 'tourist_tax', basis: 'per_person_night', amount: 2 }];
+  const extras: Extra[] = [
+    { kind: 'tourist_tax', basis: 'per_person_night', amount: 2 },
+  ];
   expect(threeNights({ extras, people: 4 }).total).toBe(24);
   expect(threeNights({ extras }).total).toBe(6);
 });
 
 test('meter readings give the units, and the line rounds half up', () => {
   const extras = metered({ meterStart: 1040, meterEnd: 1052.5 });
-  expect(threeNights({ extras }).lines[0]).toMatchObject({ units: 12.5, amount: 8.13 });
-  const inexact = metered({ meterStart: 1040.2, meterEnd: 1040.3, amount: 0.05 });
+  expect(threeNights({ extras }).lines[0]).toMatchObject({
+    units: 12.5,
+    amount: 8.13,
+  });
+  const inexact = metered({
+    meterStart: 1040.2,
+    meterEnd: 1040.3,
+    amount: 0.05,
+  });
   expect(threeNights({ extras: inexact }).total).toBe(0.01);
 });
 
@@ -72,9 +88,14 @@ test('a discount is subtracted, down to zero, and a deposit is no part of the bi
 });
 
 test('free differs from having no price, and from free with extras', () => {
-  expect(threeNights({ isFree: true, price: 9 })).toMatchObject({ total: 0, isFree: true });
+  expect(threeNights({ isFree: true, price: 9 })).toMatchObject({
+    total: 0,
+    isFree: true,
+  });
   expect(threeNights({})).toMatchObject({ total: undefined, isFree: false });
-  expect(threeNights({ isFree: true, extras: metered({ quantity: 2 }) })).toMatchObject({
+  expect(
+    threeNights({ isFree: true, extras: metered({ quantity: 2 }) })
+  ).toMatchObject({
     total: 1.3,
     isFree: false,
   });
@@ -84,13 +105,19 @@ test('the total equals exact arithmetic on big integers', () => {
   const anyLine = fc.record({ amount: anyAmount, tenths: fc.nat(5000) });
   fc.assert(
     fc.property(anyAmount, fc.array(anyLine), (price, lines) => {
-      const cents = (amount: number) => BigInt(amount.toFixed(2).replace('.', ''));
+      const cents = (amount: number) =>
+        BigInt(amount.toFixed(2).replace('.', ''));
       const exact = lines.reduce(
-        (sum, { amount, tenths }) => sum + (cents(amount) * BigInt(tenths) + 5n) / 10n,
+        (sum, { amount, tenths }) =>
+          sum + (cents(amount) * BigInt(tenths) + 5n) / 10n,
         cents(price) * 3n
       );
       const extras = lines.flatMap(({ amount, tenths }) =>
-        metered({ amount, meterStart: 1040.1, meterEnd: (10_401 + tenths) / 10 })
+        metered({
+          amount,
+          meterStart: 1040.1,
+          meterEnd: (10_401 + tenths) / 10,
+        })
       );
       expect(threeNights({ price, extras }).total).toBe(Number(exact) / 100);
     }),

@@ -17,7 +17,9 @@ test('a night belongs to the year and month of its evening', () => {
   expect(nightsByYear(newYear)).toEqual({ 2025: 2, 2026: 1 });
   expect(nightsByMonth(newYear)).toEqual({ '2025-12': 2, '2026-01': 1 });
   expect(nightsAway(newYear, 2025)).toBe(2);
-  expect(nightsByYear([between('2025-12-30', '2026-01-01')])).toEqual({ 2025: 2 });
+  expect(nightsByYear([between('2025-12-30', '2026-01-01')])).toEqual({
+    2025: 2,
+  });
 });
 
 test('a night booked twice is one night away', () => {
@@ -27,13 +29,17 @@ test('a night booked twice is one night away', () => {
 });
 
 test('a cancelled booking shows its nights but adds none', () => {
-  const cancelled = between('2026-05-01', '2026-05-04', { bookingStatus: 'cancelled' });
+  const cancelled = between('2026-05-01', '2026-05-04', {
+    bookingStatus: 'cancelled',
+  });
   expect(nightsOf(cancelled)).toBe(3);
   expect(nightsAway([cancelled])).toBe(0);
 });
 
 test('the last days of the calendar are counted like any others', () => {
-  expect(nightsByYear([between('9999-11-30', '9999-12-31')])).toEqual({ 9999: 31 });
+  expect(nightsByYear([between('9999-11-30', '9999-12-31')])).toEqual({
+    9999: 31,
+  });
 });
 
 test('totals, years and months agree with listing every night', () => {

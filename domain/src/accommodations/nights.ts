@@ -98,7 +98,7 @@ export function nightsByMonth(
 ): Record<string, number> {
   const nights: Record<string, number> = {};
   for (const [from, to] of spansAway(accommodations)) {
-    for (let start = from; start < to; ) {
+    for (let start = from; start < to;) {
       const month = start.slice(0, 7);
       const end = to.startsWith(month) ? to : startOfNextMonth(start);
       nights[month] = (nights[month] ?? 0) + daysBetween(start, end);

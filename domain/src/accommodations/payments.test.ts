@@ -20,8 +20,13 @@ test.each([
 
 test('a payment in another currency counts only once it is marked as settling', () => {
   const inFrancs = { ...sixtyEuros, currency: 'CHF' };
-  expect(balanceOf(inFrancs, [aPayment(64)])).toMatchObject({ paid: 0, stillToPay: 60 });
-  expect(balanceOf(inFrancs, [aPayment(64, { settlesBill: true })])).toMatchObject({
+  expect(balanceOf(inFrancs, [aPayment(64)])).toMatchObject({
+    paid: 0,
+    stillToPay: 60,
+  });
+  expect(
+    balanceOf(inFrancs, [aPayment(64, { settlesBill: true })])
+  ).toMatchObject({
     state: 'paid',
     stillToPay: 0,
     isSettledOtherwise: true,
@@ -29,7 +34,9 @@ test('a payment in another currency counts only once it is marked as settling', 
 });
 
 test("the settling mark means nothing in the bill's own currency", () => {
-  expect(balanceOf(sixtyEuros, [aPayment(10, { settlesBill: true })]).stillToPay).toBe(50);
+  expect(
+    balanceOf(sixtyEuros, [aPayment(10, { settlesBill: true })]).stillToPay
+  ).toBe(50);
 });
 
 test('a cancelled booking with a fee paid leaves nothing to pay', () => {
@@ -49,20 +56,29 @@ test('what is open on a trip stays apart by currency', () => {
     anAccommodation({ id: 'unpriced', currency: 'NOK' }),
   ];
   const expenses = [aPayment(20), aPayment(70, { accommodationId: undefined })];
-  expect(totalStillToPay(accommodations, expenses)).toEqual({ EUR: 40, CHF: 90 });
+  expect(totalStillToPay(accommodations, expenses)).toEqual({
+    EUR: 40,
+    CHF: 90,
+  });
 });
 
 test('the closing payment closes any bill, and none follows it', () => {
   fc.assert(
-    fc.property(anyAmount, fc.array(anyAmount, { maxLength: 3 }), (price, amounts) => {
-      const accommodation = anAccommodation({ price });
-      const payments = amounts.map((amount) => aPayment(amount));
-      const closing = closingPayment(accommodation, payments, '2026-05-04');
-      const all = closing ? [...payments, closing] : payments;
-      expect(balanceOf(accommodation, all).state).toBe('paid');
-      if (closing) expect(balanceOf(accommodation, all).overpaid).toBe(0);
-      expect(closingPayment(accommodation, all, '2026-05-04')).toBeUndefined();
-    }),
+    fc.property(
+      anyAmount,
+      fc.array(anyAmount, { maxLength: 3 }),
+      (price, amounts) => {
+        const accommodation = anAccommodation({ price });
+        const payments = amounts.map((amount) => aPayment(amount));
+        const closing = closingPayment(accommodation, payments, '2026-05-04');
+        const all = closing ? [...payments, closing] : payments;
+        expect(balanceOf(accommodation, all).state).toBe('paid');
+        if (closing) expect(balanceOf(accommodation, all).overpaid).toBe(0);
+        expect(
+          closingPayment(accommodation, all, '2026-05-04')
+        ).toBeUndefined();
+      }
+    ),
     { seed: 1 }
   );
 });
@@ -88,13 +104,20 @@ describe('a refund', () => {
   test('lowers the spend by exactly its amount, down to nothing', () => {
     fc.assert(
       fc.property(fc.array(anyAmount), anyAmount, (amounts, refund) => {
-        const payments = amounts.map((amount, index) => aPayment(amount, { id: `p${index}` }));
+        const payments = amounts.map((amount, index) =>
+          aPayment(amount, { id: `p${index}` })
+        );
         const { reduced, removed } = applyRefund(payments, { EUR: refund });
         const after = payments
           .filter((payment) => !removed.includes(payment))
-          .map((payment) => reduced.find(({ id }) => id === payment.id) ?? payment);
+          .map(
+            (payment) => reduced.find(({ id }) => id === payment.id) ?? payment
+          );
         const before = totalsByCurrency(payments).EUR ?? 0;
-        expect(totalsByCurrency(after).EUR ?? 0).toBeCloseTo(Math.max(0, before - refund), 6);
+        expect(totalsByCurrency(after).EUR ?? 0).toBeCloseTo(
+          Math.max(0, before - refund),
+          6
+        );
         expect(after.every(({ amount }) => amount > 0)).toBe(true);
       }),
       { seed: 1 }

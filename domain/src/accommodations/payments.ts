@@ -106,5 +106,13 @@ export function closingPayment(
   if (amount === 0) return undefined;
   const { id: accommodationId, tripId, currency } = accommodation;
   const category = 'lodging';
-  return { tripId, accommodationId, date, category, amount, currency, note: '' };
+  return {
+    tripId,
+    accommodationId,
+    date,
+    category,
+    amount,
+    currency,
+    note: '',
+  };
 }

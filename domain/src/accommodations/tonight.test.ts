@@ -13,7 +13,8 @@ test('on the day of moving on, tonight is the new place', () => {
 test('of two for one night, a request gives way and a cancelled one never counts', () => {
   const other = between('2026-05-04', '2026-05-05');
   const tonight = (bookingStatus: typeof other.bookingStatus) =>
-    tonightsAccommodation([second, { ...other, bookingStatus }], '2026-05-04')?.id;
+    tonightsAccommodation([second, { ...other, bookingStatus }], '2026-05-04')
+      ?.id;
   expect(tonight('confirmed')).toBe(other.id);
   expect(tonight('requested')).toBe(second.id);
   expect(tonight('cancelled')).toBe(second.id);

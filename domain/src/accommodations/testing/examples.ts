@@ -36,7 +36,10 @@ export function between(
   return anAccommodation({ id: checkIn, checkIn, checkOut, ...fields });
 }
 
-export function aPayment(amount: number, fields: Partial<Expense> = {}): Expense {
+export function aPayment(
+  amount: number,
+  fields: Partial<Expense> = {}
+): Expense {
   return {
     ...stamps,
     id: `payment-${Math.round(amount * 100)}`,
