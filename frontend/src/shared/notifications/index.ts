@@ -1,0 +1,2 @@
+export { deviceReminders } from './deviceReminders';
+export type { Reminder } from './types';
