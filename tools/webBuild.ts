@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { FRONTEND, ROOT, runExpo } from './expo.ts';
 
-const WEB_BUILD = join(FRONTEND, 'dist', 'web');
+export const WEB_BUILD = join(FRONTEND, 'dist', 'web');
 const FINGERPRINT_FILE = `${WEB_BUILD}.fingerprint`;
 
 function fingerprintOfSources(): string {
@@ -13,7 +13,7 @@ function fingerprintOfSources(): string {
       'pnpm-lock.yaml',
       'domain/src/**/*.*',
       'frontend/*.{js,ts,css}',
-      'frontend/{src,assets,public,tools}/**/*.*',
+      'frontend/{src,assets,help,locales,public,tools}/**/*.*',
     ],
     { cwd: ROOT, exclude: ['**/*.test.*'] }
   );
