@@ -1,0 +1,52 @@
+const { existsSync, readFileSync, writeFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+const { buildSync, transformSync } = require('esbuild');
+
+const MAP = join(__dirname, '../src/shared/map');
+const OUTPUT = join(MAP, 'generated/pageHtml.js');
+
+// The page may load images, which are the street map's tiles, and nothing else.
+const POLICY =
+  "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; img-src https: http: data:";
+
+const read = (path) => readFileSync(path, 'utf8');
+
+function script() {
+  const { type, transform, arcs, objects } = JSON.parse(
+    read(require.resolve('world-atlas/countries-50m.json'))
+  );
+  const { countries } = objects;
+  const world = { type, transform, arcs, objects: { countries } };
+  const { outputFiles } = buildSync({
+    entryPoints: [join(MAP, 'page/main.ts')],
+    define: { COUNTRIES_JSON: JSON.stringify(JSON.stringify(world)) },
+    bundle: true,
+    minify: true,
+    target: 'es2019',
+    write: false,
+  });
+  return outputFiles[0].text;
+}
+
+function styles() {
+  const sheets = [
+    require.resolve('leaflet/dist/leaflet.css'),
+    join(MAP, 'page/page.css'),
+  ];
+  const css = sheets.map(read).join('\n');
+  return transformSync(css, { loader: 'css', minify: true }).code;
+}
+
+/** Inlines Leaflet, the outlines and the page's own code, so that maps work offline. */
+module.exports = function buildMapPage() {
+  const html = `<!doctype html><html><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<style>${styles()}</style></head>
+<body><div id="map"></div><script>${script()}</script></body></html>`;
+  const source = `export const pageHtml = ${JSON.stringify(html)};\n`;
+  if (!existsSync(OUTPUT) || read(OUTPUT) !== source) {
+    writeFileSync(OUTPUT, source);
+  }
+};
