@@ -1,12 +1,7 @@
 // This folder runs inside the map's web page, not in the app.
 import * as L from 'leaflet';
 
-import type {
-  FromPage,
-  MapAppearance,
-  MapContent,
-  ToPage,
-} from '../messages';
+import type { FromPage, MapAppearance, MapContent, ToPage } from '../messages';
 import { unwrap, type LatLon } from './geometry';
 import { addOutlines } from './outlines';
 import { createPins } from './pins';

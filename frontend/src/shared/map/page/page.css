@@ -7,7 +7,9 @@ body,
 
 #map {
   background: var(--water, transparent);
-  font: 14px system-ui, sans-serif;
+  font:
+    14px system-ui,
+    sans-serif;
   -webkit-tap-highlight-color: transparent;
 }
 

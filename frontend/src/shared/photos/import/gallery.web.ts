@@ -1,7 +1,9 @@
 import { whileSystemScreenIsOpen } from '@/shared/device/systemScreen';
 
-import type { PickedImage } from './pickedImage';
+import { readExifTime, type PickedImage } from './pickedImage';
 import { temporaryFile } from './temporaryFile';
+
+const METADATA_BYTES = 256 * 1024;
 
 // expo-image-picker's web version drops the whole selection for one file that is no image.
 function chooseFiles(multiple: boolean): Promise<File[]> {
@@ -24,7 +26,20 @@ function chooseFiles(multiple: boolean): Promise<File[]> {
 }
 
 async function toPicked(file: File): Promise<PickedImage> {
-  return { ...temporaryFile(URL.createObjectURL(file)), name: file.name };
+  return {
+    ...temporaryFile(URL.createObjectURL(file)),
+    name: file.name,
+    takenAt: await takenAtOf(file).catch(() => undefined),
+  };
+}
+
+async function takenAtOf(file: File): Promise<string | undefined> {
+  const { load } = await import('exifreader');
+  const tags = load(await file.slice(0, METADATA_BYTES).arrayBuffer());
+  return readExifTime(
+    tags.DateTimeOriginal?.description,
+    tags.OffsetTimeOriginal?.description
+  );
 }
 
 export async function pickFromGallery(limit: number): Promise<PickedImage[]> {
