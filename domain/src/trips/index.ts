@@ -1,2 +1,3 @@
 export * from './tripOrder.ts';
 export * from './tripStatus.ts';
+export * from './tripSummary.ts';
