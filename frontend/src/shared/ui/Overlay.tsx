@@ -1,0 +1,64 @@
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+
+/** Sheets and dialogs float above everything, so a screen that is locked or left sets this false. */
+export const OverlaysAllowed = createContext(true);
+
+interface OverlayProps {
+  label: string;
+  /** Called for the backdrop, Android's back button, Escape and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const fill = { flex: 1 };
+
+/** The dimmed layer under a sheet or dialog. Its children keep their React contexts and stay above the keyboard. */
+export function Overlay({ label, onClose, children }: OverlayProps) {
+  useEffect(() => {
+    // On the web this would blur the opener, to which focus must return.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+  if (!useContext(OverlaysAllowed)) return null;
+
+  const layer = (
+    <GestureHandlerRootView style={fill} onAccessibilityEscape={onClose}>
+      <View
+        className="absolute inset-0 bg-black/50"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        testID="overlay-backdrop"
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={fill}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+
+  // iOS refuses to present a Modal, picker or share sheet while another Modal is closing.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay>{layer}</FullWindowOverlay>
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
+      {layer}
+    </Modal>
+  );
+}
