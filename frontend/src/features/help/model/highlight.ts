@@ -20,8 +20,13 @@ const matchesIn = (spans: Span[]) =>
 export function excerpt(lines: string[], isMatch: IsMatch): Span[] {
   const best = lines
     .map((line) => highlight(line, isMatch))
-    .reduce((a, b) => (matchesIn(b) > matchesIn(a) ? b : a), highlight(lines[0] ?? '', isMatch));
+    .reduce(
+      (a, b) => (matchesIn(b) > matchesIn(a) ? b : a),
+      highlight(lines[0] ?? '', isMatch)
+    );
   const start =
     best.findIndex(({ kind }) => kind === 'match') - 2 * WORDS_BEFORE_MATCH;
-  return start > 1 ? [{ kind: 'plain', text: '…' }, ...best.slice(start)] : best;
+  return start > 1
+    ? [{ kind: 'plain', text: '…' }, ...best.slice(start)]
+    : best;
 }
