@@ -1,0 +1,3 @@
+export * from './limits.ts';
+export * from './readGpx.ts';
+export * from './writeGpx.ts';
