@@ -7,13 +7,28 @@ export class OperatorError extends Error {}
 
 const count = z.coerce.number().int().min(0);
 
+const proxyAddress = z.union(
+  [
+    z.enum(['loopback', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ],
+  'List addresses, CIDR ranges, loopback or uniquelocal.'
+);
+
 const environmentSchema = z.object({
   PORT: count.max(65_535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   ADS_FILE: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(proxyAddress))
+    .optional(),
   STORAGE_LIMIT_MB: z.coerce.number().positive().default(10_000),
   REGISTRATIONS_PER_HOUR: count.default(60),
   CODE_ATTEMPTS_PER_HOUR: count.default(60),

@@ -1,6 +1,7 @@
 import { errorStatuses, type ErrorCode } from '@camper/domain/sync';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import type { Settings } from '../settings.ts';
 import { logFailure } from './log.ts';
 
 export class ApiError extends Error {
@@ -12,11 +13,24 @@ export class ApiError extends Error {
   }
 }
 
-function asApiError(error: FastifyError | ApiError): ApiError | undefined {
+export function codeNotValid(): ApiError {
+  return new ApiError('codeNotValid', 'Code not valid');
+}
+
+export function storageFull({ storageLimitBytes }: Settings): ApiError {
+  const megabytes = storageLimitBytes / 1_000_000;
+  return new ApiError('storageFull', `A logbook may hold ${megabytes} MB.`);
+}
+
+function asApiError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest
+): ApiError | undefined {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
-    return new ApiError('tooLarge', 'The request body is over the limit.');
+    const { bodyLimit } = request.routeOptions;
+    return new ApiError('tooLarge', `The body may have ${bodyLimit} bytes.`);
   }
   return statusCode < 500 ? new ApiError('badRequest', message) : undefined;
 }
@@ -26,7 +40,7 @@ export function replyWithError(
   request: FastifyRequest,
   reply: FastifyReply
 ) {
-  const known = asApiError(error);
+  const known = asApiError(error, request);
   if (!known)
     logFailure(`${request.method} ${request.routeOptions.url}`, error);
   const { code, message } =

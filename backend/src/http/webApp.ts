@@ -5,11 +5,10 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 import { OperatorError } from '../settings.ts';
-import { ApiError } from './errors.ts';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}\b/;
 
-/** Serves the exported web app. Any page address gets `index.html`, as the app routes by itself. */
+/** Serves the exported web app. */
 export async function serveWebApp(app: FastifyInstance, folder: string) {
   if (!existsSync(join(folder, 'index.html'))) {
     throw new OperatorError(
@@ -29,12 +28,5 @@ export async function serveWebApp(app: FastifyInstance, folder: string) {
       );
       reply.header('content-security-policy', "frame-ancestors 'self'");
     },
-  });
-  app.setNotFoundHandler((request, reply) => {
-    const wantsPage =
-      ['GET', 'HEAD'].includes(request.method) &&
-      request.headers.accept?.includes('text/html');
-    if (wantsPage) return reply.sendFile('index.html');
-    throw new ApiError('notFound', 'There is no such route.');
   });
 }

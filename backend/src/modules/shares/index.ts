@@ -1,0 +1,2 @@
+export { moveShares } from './moveShares.ts';
+export { shareRoutes } from './routes.ts';
