@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
@@ -19,7 +18,3 @@ export async function requestLocationAccess(): Promise<LocationAccess> {
     android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
   return isApproximate ? 'approximate' : 'granted';
 }
-
-/** Absent in a browser, whose site settings a page cannot open. */
-export const openLocationSettings: (() => Promise<void>) | undefined =
-  openSettings;

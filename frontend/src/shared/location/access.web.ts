@@ -18,6 +18,3 @@ export async function requestLocationAccess(): Promise<LocationAccess> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
   return state === 'prompt' ? whileSystemScreenIsOpen(prompt) : state;
 }
-
-export const openLocationSettings: (() => Promise<void>) | undefined =
-  undefined;

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { Badge } from '@/shared/ui/Badge';
+import { partID } from '@/shared/ui/choice';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import type { PhotoDraft } from '../photoDraft';
+import { PhotoImage } from './PhotoImage';
+
+export const TILE = 72;
+
+interface PhotoStripProps {
+  photos: PhotoDraft[];
+  onMove: (from: number, to: number) => void;
+  onPress: (id: string) => void;
+  testID?: string;
+}
+
+/** Thumbnails in a row. Holding one picks it up. */
+export function PhotoStrip({
+  photos,
+  onMove,
+  onPress,
+  testID,
+}: PhotoStripProps) {
+  const { t } = useTranslation('photos');
+  const total = photos.length;
+  return (
+    <DraggableFlatList
+      horizontal
+      data={photos}
+      extraData={photos}
+      keyExtractor={({ id }) => id}
+      onDragEnd={({ from, to }) => onMove(from, to)}
+      // Leaves vertical swipes to the form around it.
+      activationDistance={12}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      containerStyle={{ flexShrink: 1 }}
+      renderItem={({ item, drag, isActive }) => {
+        const number = photos.findIndex(({ id }) => id === item.id) + 1;
+        return (
+          <View className={`pr-2 ${isActive ? 'opacity-70' : 'opacity-100'}`}>
+            <Touchable
+              aria-label={t('editPhoto', { number, total })}
+              onPress={() => onPress(item.id)}
+              onLongPress={drag}
+              delayLongPress={250}
+              testID={partID(testID, 'photo')}
+            >
+              <PhotoImage photoId={item.id} side={TILE} />
+              {number === 1 && total > 1 && (
+                <View className="absolute inset-x-0.5 bottom-1 items-center">
+                  <Badge label={t('cover')} tone="onPhoto" />
+                </View>
+              )}
+            </Touchable>
+          </View>
+        );
+      }}
+    />
+  );
+}
