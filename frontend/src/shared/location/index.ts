@@ -1,3 +1,5 @@
-export { openLocationSettings, requestLocationAccess } from './access';
+export { requestLocationAccess } from './access';
 export { currentPosition } from './currentPosition';
 export type { LocationAccess, LocationFailure } from './types';
+export { LocationProblem } from './LocationProblem';
+export { useLocating } from './useLocating';

@@ -6,7 +6,9 @@ import type { LocationFailure } from './types';
 
 /** Fetches the current position on demand. A fix that comes after `cancel` or unmounting is dropped. */
 export function useLocating(onFound: (position: Position) => void) {
-  const [state, setState] = useState<'idle' | 'locating' | LocationFailure>('idle');
+  const [state, setState] = useState<'idle' | 'locating' | LocationFailure>(
+    'idle'
+  );
   const request = useRef<object>(undefined);
   useEffect(
     () => () => {

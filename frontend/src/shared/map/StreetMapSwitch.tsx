@@ -21,7 +21,10 @@ export function StreetMapSwitch({ testID }: StreetMapSwitchProps) {
   const [isAsking, setAsking] = useState(false);
   const tone = isOn ? 'selected' : 'main';
   return (
-    <View pointerEvents="box-none" className="absolute left-2 right-16 top-2 flex-row">
+    <View
+      pointerEvents="box-none"
+      className="absolute left-2 right-16 top-2 flex-row"
+    >
       <Touchable
         role="switch"
         aria-checked={isOn}

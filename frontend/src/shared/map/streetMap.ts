@@ -25,11 +25,7 @@ const acceptedTileHost = definePreference(
   null
 );
 
-const streetMapWanted = definePreference(
-  'streetMap',
-  z.boolean(),
-  false
-);
+const streetMapWanted = definePreference('streetMap', z.boolean(), false);
 
 export function useStreetMap() {
   const isAccepted = acceptedTileHost.useValue() === mapSettings.tileHost;

@@ -1,4 +1,8 @@
-import { formatPosition, roundPosition, type Position } from '@camper/domain/geo';
+import {
+  formatPosition,
+  roundPosition,
+  type Position,
+} from '@camper/domain/geo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +31,11 @@ export function PinPicker({ start, near, onPick, onClose }: PinPickerProps) {
       <ScreenFrame
         testID="pin-picker"
         header={
-          <Header title={t('picker.title')} onClose={onClose} testID="pin-picker-header" />
+          <Header
+            title={t('picker.title')}
+            onClose={onClose}
+            testID="pin-picker-header"
+          />
         }
         footer={
           <>

@@ -61,7 +61,11 @@ export function PositionField({
         hint={position ? undefined : t('coordinatesHint')}
         autoCapitalize="none"
         autoCorrect={false}
-        suffix={value ? <ClearButton field={field} onPress={() => set('')} /> : undefined}
+        suffix={
+          value ? (
+            <ClearButton field={field} onPress={() => set('')} />
+          ) : undefined
+        }
       />
       <View className="flex-row gap-2">
         <Button
@@ -84,7 +88,9 @@ export function PositionField({
           testID={`${testID}-pick`}
         />
       </View>
-      {failure && <LocationProblem cause={failure} testID={`${testID}-problem`} />}
+      {failure && (
+        <LocationProblem cause={failure} testID={`${testID}-problem`} />
+      )}
       {children}
       {position && (
         <Touchable aria-label={t('movePin')} onPress={() => setPicking(true)}>

@@ -34,12 +34,16 @@ export function ImportStatus({
     sentences.push(t('problem.more', { count }));
   }
   const adding =
-    progress && t('adding', { number: progress.done + 1, total: progress.total });
+    progress &&
+    t('adding', { number: progress.done + 1, total: progress.total });
   return (
     <>
       {progress && adding && (
         <View className="gap-1" testID={partID(testID, 'progress')}>
-          <ProgressBar progress={progress.done / progress.total} label={adding} />
+          <ProgressBar
+            progress={progress.done / progress.total}
+            label={adding}
+          />
           <Text variant="note" tone="secondary">
             {adding}
           </Text>

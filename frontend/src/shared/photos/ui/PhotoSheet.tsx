@@ -40,7 +40,11 @@ export function PhotoSheet({
 }: PhotoSheetProps) {
   const { t } = useTranslation(['photos', 'common']);
   const part = (name: string) => partID(testID, name);
-  const tool = { compact: true, variant: 'outline', className: 'flex-1' } as const;
+  const tool = {
+    compact: true,
+    variant: 'outline',
+    className: 'flex-1',
+  } as const;
   return (
     <Sheet
       open
@@ -48,7 +52,11 @@ export function PhotoSheet({
       title={t('photoOf', { number: index + 1, total })}
       testID={part('sheet')}
       footer={
-        <Button label={t('common:done')} onPress={onClose} testID={part('done')} />
+        <Button
+          label={t('common:done')}
+          onPress={onClose}
+          testID={part('done')}
+        />
       }
     >
       <Touchable aria-label={t('view')} onPress={onView} testID={part('view')}>

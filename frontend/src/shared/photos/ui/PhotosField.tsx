@@ -99,7 +99,10 @@ export function PhotosField({
           </Touchable>
         )}
       </View>
-      <ImportStatus {...{ progress, problems, max, testID }} onDismiss={dismiss} />
+      <ImportStatus
+        {...{ progress, problems, max, testID }}
+        onDismiss={dismiss}
+      />
 
       <ActionSheet
         open={showing === 'sources'}

@@ -1,0 +1,2 @@
+export { lastCurrency } from './model/recentCurrencies';
+export { CurrencyField } from './ui/CurrencyField';
