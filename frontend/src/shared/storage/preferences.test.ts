@@ -5,17 +5,17 @@ import { definePreference, loadPreferences } from './preferences';
 
 const volume = definePreference('volume', z.number(), 1);
 
-test('a preference is read back at start-up', async () => {
-  await deviceStorage.setMany([['preference/volume', '7']]);
+test('a preference is read back, also by a module that loads after start-up', async () => {
+  await volume.set(7);
   await loadPreferences();
-  expect(volume.get()).toBe(7);
+  expect(definePreference('volume', z.number(), 1).get()).toBe(7);
 });
 
-test.each(['{', '"loud"'])(
+test.each(['{', 'null', '{"volume":"loud"}'])(
   'the stored %s reads as the default',
   async (bad) => {
     await volume.set(5);
-    await deviceStorage.setMany([['preference/volume', bad]]);
+    await deviceStorage.setMany([['preferences', bad]]);
     await loadPreferences();
     expect(volume.get()).toBe(1);
   }

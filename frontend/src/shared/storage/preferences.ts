@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { deviceStorage } from './deviceStorage';
 
-const PREFIX = 'preference/';
+const KEY = 'preferences';
 
 /** A setting that belongs to this device and never syncs. */
 export interface Preference<T> {
@@ -13,37 +13,48 @@ export interface Preference<T> {
   subscribe(listener: (value: T) => void): () => void;
 }
 
-const loaders = new Map<string, (stored: string | null) => void>();
+type Stored = Record<string, unknown>;
 
-/** Call at module scope, so that `loadPreferences` knows it at start-up. */
+const useStored = create<Stored>(() => ({}));
+
 export function definePreference<T>(
   name: string,
   schema: z.ZodType<T>,
   initial: T
 ): Preference<T> {
-  const key = PREFIX + name;
-  const useStore = create(() => ({ value: initial }));
-  loaders.set(key, (stored) => {
-    let value = initial;
-    try {
-      if (stored !== null) value = schema.parse(JSON.parse(stored));
-    } catch {
-      // An unreadable setting falls back to its default, which is the safe one.
+  let last = { raw: undefined as unknown, value: initial };
+  function valueIn({ [name]: raw }: Stored): T {
+    if (raw !== last.raw) {
+      const parsed = schema.safeParse(raw);
+      last = { raw, value: parsed.success ? parsed.data : initial };
     }
-    useStore.setState({ value });
-  });
+    return last.value;
+  }
+
   return {
-    get: () => useStore.getState().value,
+    get: () => valueIn(useStored.getState()),
     set(value) {
-      useStore.setState({ value });
-      return deviceStorage.setMany([[key, JSON.stringify(value)]]);
+      useStored.setState({ [name]: value });
+      return deviceStorage.setMany([
+        [KEY, JSON.stringify(useStored.getState())],
+      ]);
     },
-    useValue: () => useStore((state) => state.value),
-    subscribe: (listener) => useStore.subscribe(({ value }) => listener(value)),
+    useValue: () => useStored(valueIn),
+    subscribe: (listener) =>
+      useStored.subscribe((now, before) => {
+        if (now[name] !== before[name]) listener(valueIn(now));
+      }),
   };
 }
 
+/** Call before any preference is read or set. */
 export async function loadPreferences(): Promise<void> {
-  const stored = await deviceStorage.getMany([...loaders.keys()]);
-  [...loaders.values()].forEach((load, index) => load(stored[index]));
+  const [text] = await deviceStorage.getMany([KEY]);
+  let stored: Stored = {};
+  try {
+    stored = { ...JSON.parse(text ?? '{}') };
+  } catch {
+    // Unreadable settings fall back to their defaults, which are the safe ones.
+  }
+  useStored.setState(stored, true);
 }
