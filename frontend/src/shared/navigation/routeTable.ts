@@ -1,4 +1,10 @@
-export type TripSection = 'map' | 'stages' | 'accommodations' | 'expenses';
+export const tripSections = [
+  'map',
+  'stages',
+  'accommodations',
+  'expenses',
+] as const;
+export type TripSection = (typeof tripSections)[number];
 
 export type TabParams = {
   Dashboard: undefined;

@@ -1,0 +1,3 @@
+export function RecordingBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncBanners() {
+  return null;
+}

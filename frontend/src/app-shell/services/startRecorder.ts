@@ -1,0 +1,3 @@
+export function startRecorder(): () => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function startReminders(): () => void {
+  return () => {};
+}

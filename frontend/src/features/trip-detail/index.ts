@@ -1,0 +1,2 @@
+export { TripDetailScreen } from './ui/TripDetailScreen';
+export { TripOverview } from './ui/TripOverview';

@@ -1,0 +1,2 @@
+export { type TripForm, tripFormSchema, toTripValues } from './model/tripForm';
+export { TripEditorScreen } from './ui/TripEditorScreen';

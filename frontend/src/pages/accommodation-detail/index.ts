@@ -1,0 +1,1 @@
+export { AccommodationDetailPage } from './ui/AccommodationDetailPage';

@@ -1,0 +1,1 @@
+export { AccommodationEditorPage } from './ui/AccommodationEditorPage';

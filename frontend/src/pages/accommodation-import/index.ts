@@ -1,0 +1,1 @@
+export { AccommodationImportPage } from './ui/AccommodationImportPage';

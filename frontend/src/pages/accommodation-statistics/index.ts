@@ -1,0 +1,1 @@
+export { AccommodationStatisticsPage } from './ui/AccommodationStatisticsPage';

@@ -1,0 +1,1 @@
+export { AccommodationsPage } from './ui/AccommodationsPage';

@@ -1,0 +1,3 @@
+export function DashboardAd() {
+  return null;
+}

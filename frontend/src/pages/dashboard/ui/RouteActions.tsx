@@ -1,0 +1,3 @@
+export function RouteActions() {
+  return null;
+}

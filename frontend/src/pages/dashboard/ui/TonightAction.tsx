@@ -1,0 +1,3 @@
+export function TonightAction() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YearTotals() {
+  return null;
+}

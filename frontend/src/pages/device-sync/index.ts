@@ -1,0 +1,1 @@
+export { DeviceSyncPage } from './ui/DeviceSyncPage';

@@ -1,0 +1,5 @@
+import { AbsentPage } from '@/shared/navigation/AbsentPage';
+
+export function DeviceSyncPage() {
+  return <AbsentPage state="missing" />;
+}

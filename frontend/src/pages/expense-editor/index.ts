@@ -1,0 +1,1 @@
+export { ExpenseEditorPage } from './ui/ExpenseEditorPage';

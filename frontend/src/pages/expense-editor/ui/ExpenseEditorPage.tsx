@@ -1,0 +1,5 @@
+import { AbsentPage } from '@/shared/navigation/AbsentPage';
+
+export function ExpenseEditorPage() {
+  return <AbsentPage state="missing" />;
+}

@@ -1,0 +1,1 @@
+export { GpxImportPage } from './ui/GpxImportPage';

@@ -1,0 +1,5 @@
+import { AbsentPage } from '@/shared/navigation/AbsentPage';
+
+export function GpxImportPage() {
+  return <AbsentPage state="missing" />;
+}

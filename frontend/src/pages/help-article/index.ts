@@ -1,0 +1,1 @@
+export { HelpArticlePage } from './ui/HelpArticlePage';

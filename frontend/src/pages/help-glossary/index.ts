@@ -1,0 +1,1 @@
+export { HelpGlossaryPage } from './ui/HelpGlossaryPage';

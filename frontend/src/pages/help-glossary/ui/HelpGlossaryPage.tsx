@@ -1,0 +1,5 @@
+import { AbsentPage } from '@/shared/navigation/AbsentPage';
+
+export function HelpGlossaryPage() {
+  return <AbsentPage state="missing" />;
+}

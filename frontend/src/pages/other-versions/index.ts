@@ -1,0 +1,1 @@
+export { OtherVersionsPage } from './ui/OtherVersionsPage';

@@ -1,0 +1,1 @@
+export { StageEditorPage } from './ui/StageEditorPage';

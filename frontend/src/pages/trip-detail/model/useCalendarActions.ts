@@ -1,0 +1,6 @@
+import type { OpenTrip } from '@/logbook';
+import type { MenuAction } from '@/shared/ui/ActionSheet';
+
+export function useCalendarActions(_listing: OpenTrip): MenuAction[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from './sectionProps';
+
+export function ExpensesSection({ header }: SectionProps) {
+  return header;
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from './sectionProps';
+
+export function MapSection({ header }: SectionProps) {
+  return header;
+}

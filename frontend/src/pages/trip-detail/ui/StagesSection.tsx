@@ -1,0 +1,5 @@
+import type { SectionProps } from './sectionProps';
+
+export function StagesSection({ header }: SectionProps) {
+  return header;
+}

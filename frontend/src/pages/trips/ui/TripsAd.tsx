@@ -1,0 +1,3 @@
+export function TripsAd() {
+  return null;
+}
