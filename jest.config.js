@@ -18,7 +18,7 @@ const nodeProject = (name) => ({
   },
   // These ship as ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@exodus|kysely|fastify-type-provider-zod)/)',
+    '/node_modules/(?!(@exodus|encoding-sniffer|kysely|fastify-type-provider-zod)/)',
   ],
 });
 

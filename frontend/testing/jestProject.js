@@ -8,6 +8,7 @@ const untranspiled = [
   '@gorhom',
   'nativewind',
   '@exodus',
+  'encoding-sniffer',
   'kysely',
   'fastify-type-provider-zod',
 ].join('|');

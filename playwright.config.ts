@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions, PHONE } from './e2e/support/browser.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    launchOptions,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
