@@ -1,0 +1,29 @@
+import type { PackedTrack } from '@camper/domain/gps';
+
+import { deviceLogbook } from '../instance';
+import { deviceRecorder } from './instance';
+import { saveTrack, type TrackDestination } from './saveTrack';
+
+export {
+  type RecordingFigures,
+  type RecordingStatus,
+  useRecordingFigures,
+  useRecordingStatus,
+} from './hooks';
+export { listenForFixes } from './instance';
+export { elapsedMs } from './recording';
+export { fitsStage, type TrackDestination, type TripChoice } from './saveTrack';
+
+const { restore, start, pause, resume, save, discard } = deviceRecorder;
+
+export const recorder = { restore, start, pause, resume, save, discard };
+
+export function saveImportedTrack(
+  { packed, name }: { packed: PackedTrack; name?: string },
+  destination: TrackDestination
+): Promise<void> {
+  const identity = { id: deviceLogbook.newId(), source: 'gpx', name } as const;
+  return deviceLogbook.store.transact((tx) =>
+    saveTrack(deviceLogbook, tx, packed, identity, destination)
+  );
+}
