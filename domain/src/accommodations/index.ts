@@ -1,5 +1,6 @@
 export * from './attention.ts';
 export * from './bill.ts';
+export * from './contact.ts';
 export * from './nights.ts';
 export * from './payments.ts';
 export * from './refund.ts';

@@ -6,3 +6,4 @@ export { AccommodationCard } from './ui/AccommodationCard';
 export { AccommodationRow } from './ui/AccommodationRow';
 export { BillLines } from './ui/BillLines';
 export { Rating } from './ui/Rating';
+export { useContactActions } from './model/useContactActions';

@@ -22,7 +22,9 @@ export function useAccommodationText() {
     ) =>
       [
         withKind && t(`kind.${accommodation.kind}`),
-        format.dayRange(accommodation.checkIn, accommodation.checkOut, { year: withYear }),
+        format.dayRange(accommodation.checkIn, accommodation.checkOut, {
+          year: withYear,
+        }),
         t('nights', { count: nightsOf(accommodation) }).replace(' ', '\u00a0'),
       ]
         .filter(Boolean)

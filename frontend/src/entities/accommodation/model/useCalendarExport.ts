@@ -21,7 +21,8 @@ export function useCalendarExport() {
       text.facts(accommodation, { withYear: true }),
       text.pitch(accommodation),
       checkInTime && t('calendar.checkIn', { time: format.time(checkInTime) }),
-      checkOutTime && t('calendar.checkOut', { time: format.time(checkOutTime) }),
+      checkOutTime &&
+        t('calendar.checkOut', { time: format.time(checkOutTime) }),
       bookingRef && t('calendar.reference', { reference: bookingRef }),
       cancelBy && t('calendar.freeCancellation', { day: format.day(cancelBy) }),
       phone && t('calendar.phone', { phone }),

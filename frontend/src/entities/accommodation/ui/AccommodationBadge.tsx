@@ -27,7 +27,10 @@ interface AccommodationBadgeProps {
 }
 
 /** The one thing worth knowing in a list. An open request outranks having paid. */
-export function AccommodationBadge({ accommodation, payments }: AccommodationBadgeProps) {
+export function AccommodationBadge({
+  accommodation,
+  payments,
+}: AccommodationBadgeProps) {
   const { t } = useTranslation('accommodation');
   const status = accommodation.bookingStatus;
   const isPaid = balanceOf(accommodation, payments).state === 'paid';

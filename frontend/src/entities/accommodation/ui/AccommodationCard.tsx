@@ -6,7 +6,10 @@ import { Badge } from '@/shared/ui/Badge';
 import { Card } from '@/shared/ui/Card';
 
 import { kindIcons } from '../model/icons';
-import { AccommodationLines, type AccommodationLinesProps } from './AccommodationLines';
+import {
+  AccommodationLines,
+  type AccommodationLinesProps,
+} from './AccommodationLines';
 
 interface AccommodationCardProps extends AccommodationLinesProps {
   onPress: (accommodation: Accommodation) => void;
@@ -15,7 +18,12 @@ interface AccommodationCardProps extends AccommodationLinesProps {
   testID?: string;
 }
 
-export function AccommodationCard({ onPress, tag, testID, ...lines }: AccommodationCardProps) {
+export function AccommodationCard({
+  onPress,
+  tag,
+  testID,
+  ...lines
+}: AccommodationCardProps) {
   const { accommodation } = lines;
   const cover = (
     <View>
@@ -25,7 +33,9 @@ export function AccommodationCard({ onPress, tag, testID, ...lines }: Accommodat
         icon={kindIcons[accommodation.kind]}
         className={`w-full ${accommodation.coverPhotoId ? 'h-44' : 'h-28'}`}
       />
-      {tag ? <Badge label={tag} tone="onPhoto" className="absolute left-3 top-3" /> : null}
+      {tag ? (
+        <Badge label={tag} tone="onPhoto" className="absolute left-3 top-3" />
+      ) : null}
     </View>
   );
   return (

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/shared/ui/Text';
 
-import { type FactsStyle, useAccommodationText } from '../model/useAccommodationText';
+import {
+  type FactsStyle,
+  useAccommodationText,
+} from '../model/useAccommodationText';
 import { AccommodationBadge } from './AccommodationBadge';
 import { Rating } from './Rating';
 
@@ -15,7 +18,11 @@ export interface AccommodationLinesProps extends FactsStyle {
 }
 
 /** The text that the card and the row share. */
-export function AccommodationLines({ accommodation, payments, ...style }: AccommodationLinesProps) {
+export function AccommodationLines({
+  accommodation,
+  payments,
+  ...style
+}: AccommodationLinesProps) {
   const text = useAccommodationText();
   const cancelled = isCancelled(accommodation);
   const tone = cancelled ? 'secondary' : 'main';
@@ -31,7 +38,12 @@ export function AccommodationLines({ accommodation, payments, ...style }: Accomm
         {text.facts(accommodation, style)}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="detail" bold tone={tone} className={cancelled ? 'line-through' : 'no-underline'}>
+        <Text
+          variant="detail"
+          bold
+          tone={tone}
+          className={cancelled ? 'line-through' : 'no-underline'}
+        >
           {text.price(accommodation)}
         </Text>
         <AccommodationBadge accommodation={accommodation} payments={payments} />

@@ -8,7 +8,10 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 import { kindIcons } from '../model/icons';
-import { AccommodationLines, type AccommodationLinesProps } from './AccommodationLines';
+import {
+  AccommodationLines,
+  type AccommodationLinesProps,
+} from './AccommodationLines';
 
 interface AccommodationRowProps extends AccommodationLinesProps {
   onPress: (accommodation: Accommodation) => void;
@@ -24,7 +27,11 @@ export const AccommodationRow = memo(function AccommodationRow({
 }: AccommodationRowProps) {
   const { accommodation } = lines;
   return (
-    <Touchable testID={testID} onPress={() => onPress(accommodation)} className="flex-row items-center gap-3 py-1.5">
+    <Touchable
+      testID={testID}
+      onPress={() => onPress(accommodation)}
+      className="flex-row items-center gap-3 py-1.5"
+    >
       <PhotoImage
         photoId={accommodation.coverPhotoId}
         size="thumbnail"

@@ -27,9 +27,14 @@ export function BillLines({ bill, testID }: BillLinesProps) {
       case 'per_night':
         return t('bill.perNight', { rate, count });
       case 'per_person_night':
-        return t('bill.perNight', { rate: `${rate} × ${t('people', { count: people })}`, count });
+        return t('bill.perNight', {
+          rate: `${rate} × ${t('people', { count: people })}`,
+          count,
+        });
       case 'per_unit':
-        return kind === 'electricity' ? t('bill.kilowattHours', { units, rate }) : `${units} × ${rate}`;
+        return kind === 'electricity'
+          ? t('bill.kilowattHours', { units, rate })
+          : `${units} × ${rate}`;
     }
   }
 
@@ -42,7 +47,11 @@ export function BillLines({ bill, testID }: BillLinesProps) {
   return (
     <View testID={testID} className="gap-0.5">
       {bill.lines.map((line, index) => (
-        <ValueRow key={index} label={labelOf(line)} value={money(line.amount)} />
+        <ValueRow
+          key={index}
+          label={labelOf(line)}
+          value={money(line.amount)}
+        />
       ))}
       {bill.total !== undefined && (
         <ValueRow

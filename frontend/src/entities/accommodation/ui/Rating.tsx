@@ -12,7 +12,12 @@ export function Rating({ rating }: RatingProps) {
   const { t } = useTranslation('accommodation');
   if (!rating) return null;
   return (
-    <View accessible role="img" aria-label={t('rating', { rating })} className="flex-row items-center gap-0.5">
+    <View
+      accessible
+      role="img"
+      aria-label={t('rating', { rating })}
+      className="flex-row items-center gap-0.5"
+    >
       <Icon name="star" size={15} />
       <Text variant="detail" bold>
         {rating}
