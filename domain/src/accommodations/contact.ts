@@ -8,14 +8,18 @@ export function webLink(text = ''): string | undefined {
     // Android matches schemes in lower case only.
     return address.replace(/^https?/i, (scheme) => scheme.toLowerCase());
   }
-  const isBareHost = /^[^\s/\\:@?#.]+(\.[^\s/\\:@?#.]+)+([/?#]\S*)?$/.test(address);
+  const isBareHost = /^[^\s/\\:@?#.]+(\.[^\s/\\:@?#.]+)+([/?#]\S*)?$/.test(
+    address
+  );
   return isBareHost ? `https://${address}` : undefined;
 }
 
 /** Dials the first number in the text. The zero in `+49 (0)30` is not dialled. */
 export function phoneLink(text = ''): string | undefined {
   const [written = ''] = /\+?[\d(][\d\s()./\-–]*/.exec(text) ?? [];
-  const dialled = written.startsWith('+') ? written.replace('(0)', '') : written;
+  const dialled = written.startsWith('+')
+    ? written.replace('(0)', '')
+    : written;
   const number = dialled.replace(/[^\d+]/g, '');
   return number.length >= 3 ? `tel:${number}` : undefined;
 }

@@ -8,7 +8,11 @@ export interface MapsTarget {
 }
 
 /** Shows a place in the phone's maps app, by its position or else its address. */
-export function mapsLink({ name, position, address }: MapsTarget): string | undefined {
+export function mapsLink({
+  name,
+  position,
+  address,
+}: MapsTarget): string | undefined {
   if (position) {
     const lat = position.lat.toFixed(6);
     const lon = position.lon.toFixed(6);

@@ -14,11 +14,14 @@ export function useContactActions(accommodation: Accommodation) {
 
   function opening(link: string | undefined) {
     if (!link) return undefined;
-    return () => void Linking.openURL(link).catch(() => showToast(t('cannotOpen')));
+    return () =>
+      void Linking.openURL(link).catch(() => showToast(t('cannotOpen')));
   }
 
   return {
-    openMaps: opening(mapsLink({ name, address, position: positionOf(accommodation) })),
+    openMaps: opening(
+      mapsLink({ name, address, position: positionOf(accommodation) })
+    ),
     call: opening(phoneLink(accommodation.phone)),
     write: opening(mailLink(accommodation.email, bookingRef)),
     openWebsite: opening(webLink(accommodation.website)),
