@@ -9,7 +9,11 @@ test('spend is totalled by currency and category, with nothing converted', () =>
     aPayment(40, { category: 'tolls', currency: 'CHF' }),
   ];
   expect(spendByCurrency(expenses)).toEqual([
-    { currency: 'CHF', total: 40, categories: [{ category: 'tolls', amount: 40 }] },
+    {
+      currency: 'CHF',
+      total: 40,
+      categories: [{ category: 'tolls', amount: 40 }],
+    },
     {
       currency: 'EUR',
       total: 60.3,

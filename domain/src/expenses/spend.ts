@@ -1,5 +1,9 @@
 import { totalsByCurrency } from '../money/index.ts';
-import { type Expense, expenseCategories, type ExpenseCategory } from '../records/index.ts';
+import {
+  type Expense,
+  expenseCategories,
+  type ExpenseCategory,
+} from '../records/index.ts';
 
 export interface CurrencySpend {
   currency: string;
@@ -12,7 +16,9 @@ export interface CurrencySpend {
 export function spendByCurrency(expenses: readonly Expense[]): CurrencySpend[] {
   const byCategory = expenseCategories.map((category) => ({
     category,
-    totals: totalsByCurrency(expenses.filter((expense) => expense.category === category)),
+    totals: totalsByCurrency(
+      expenses.filter((expense) => expense.category === category)
+    ),
   }));
   return Object.entries(totalsByCurrency(expenses))
     .sort(([a], [b]) => (a < b ? -1 : 1))

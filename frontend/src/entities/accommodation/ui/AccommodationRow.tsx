@@ -34,9 +34,8 @@ export const AccommodationRow = memo(function AccommodationRow({
     >
       <PhotoImage
         photoId={accommodation.coverPhotoId}
-        size="thumbnail"
         icon={kindIcons[accommodation.kind]}
-        className="h-[72px] w-[72px] rounded-control"
+        side={72}
       />
       <View className="flex-1 gap-0.5">
         <AccommodationLines {...lines} />
