@@ -44,6 +44,7 @@ export function Button({
     <Touchable
       {...rest}
       aria-busy={busy}
+      dimDisabled={!busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={`min-w-11 flex-row items-center justify-center gap-1.5 rounded-control py-1.5 ${size} ${frame} ${className}`}

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { choiceID, partID, type Choice, type ChoiceProps } from './choice';
 import { Icon } from './Icon';
@@ -21,15 +22,18 @@ export interface ChoiceSheetProps<Value extends string> extends Omit<
   filter?: (option: Choice<Value>, query: string) => boolean;
 }
 
+/** Beyond this many options, only those in view are drawn. */
+const LONG_LIST = 30;
+
 export function ChoiceSheet<Value extends string>(
   props: ChoiceSheetProps<Value>
 ) {
-  const { open, onClose, title, filter, testID } = props;
+  const { open, onClose, title, options, filter, testID } = props;
   return (
     <Sheet
       {...{ open, onClose, title, testID }}
       scroll={false}
-      tall={Boolean(filter)}
+      tall={Boolean(filter) || options.length > LONG_LIST}
     >
       <ChoiceList {...props} />
     </Sheet>
@@ -52,6 +56,17 @@ function ChoiceList<Value extends string>({
     filter && query
       ? options.filter((option) => filter(option, query))
       : options;
+  const row = (option: Choice<Value>) => (
+    <ChoiceRow
+      option={option}
+      chosen={option.value === value}
+      onPress={() => {
+        onClose();
+        onChange(option.value);
+      }}
+      testID={choiceID(testID, option)}
+    />
+  );
   return (
     <>
       {filter && (
@@ -69,25 +84,23 @@ function ChoiceList<Value extends string>({
           {t(query ? 'noMatches' : 'noOptions')}
         </Text>
       )}
-      <FlatList
-        role="radiogroup"
-        aria-label={title}
-        data={shown}
-        initialNumToRender={20}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={(option) => option.value}
-        renderItem={({ item }) => (
-          <ChoiceRow
-            option={item}
-            chosen={item.value === value}
-            onPress={() => {
-              onClose();
-              onChange(item.value);
-            }}
-            testID={choiceID(testID, item)}
+      <View role="radiogroup" aria-label={title} className="shrink grow">
+        {options.length > LONG_LIST ? (
+          <FlashList
+            key={query}
+            data={shown}
+            keyboardShouldPersistTaps="handled"
+            keyExtractor={(option) => option.value}
+            renderItem={({ item }) => row(item)}
           />
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {shown.map((option) => (
+              <Fragment key={option.value}>{row(option)}</Fragment>
+            ))}
+          </ScrollView>
         )}
-      />
+      </View>
     </>
   );
 }

@@ -46,8 +46,7 @@ export function Confirmation({
           testID={testID}
           className="w-full max-w-sm shrink gap-2 rounded-sheet border border-divider bg-raised p-5"
         >
-          {/* Takes the first focus, so that a stray Enter confirms nothing. */}
-          <ScrollView tabIndex={0} className="mb-3 web:outline-none">
+          <ScrollView className="mb-3">
             <Text variant="heading" heading={2}>
               {title}
             </Text>

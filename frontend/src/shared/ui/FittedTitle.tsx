@@ -15,7 +15,7 @@ export function FittedTitle({ title }: FittedTitleProps) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const fontSize = Math.max(
-    typeScale.body.fontSize,
+    typeScale.note.fontSize,
     fittingFontSize(title, width, typeScale.large.fontSize * fontScale)
   );
   return (

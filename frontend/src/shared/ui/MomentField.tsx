@@ -5,13 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useFormat } from '@/shared/i18n';
 import { useColors, useScheme } from '@/shared/theme';
 
 import { Button } from './Button';
 import { partID } from './choice';
 import {
   fromPickerDate,
-  momentIcons,
+  momentIcon,
   toPickerDate,
   type MomentFieldProps,
 } from './moment';
@@ -30,6 +31,7 @@ export function MomentField({
 }: MomentFieldProps) {
   const { t, i18n } = useTranslation();
   const accentColor = useColors().action;
+  const { uses24Hours } = useFormat();
   const scheme = useScheme();
   const [draft, setDraft] = useState<Date | null>(null);
 
@@ -43,6 +45,7 @@ export function MomentField({
     DateTimePickerAndroid.open({
       mode,
       value: start,
+      is24Hour: uses24Hours,
       onValueChange: (_event, date) => pick(date),
       positiveButton: { label: t('done'), textColor: accentColor },
       negativeButton: { label: t('cancel'), textColor: accentColor },
@@ -54,7 +57,7 @@ export function MomentField({
       <PressField
         {...field}
         value={shown}
-        icon={momentIcons[mode]}
+        icon={momentIcon({ mode, value, clearable })}
         onPress={open}
         onClear={clearable ? () => onChange('') : undefined}
       />

@@ -8,7 +8,7 @@ import { ClearButton } from './ClearButton';
 import { FieldFrame } from './FieldFrame';
 import { fieldBox, useFieldParts } from './fieldParts';
 import { FieldValue } from './FieldValue';
-import { momentIcons, type MomentFieldProps } from './moment';
+import { momentIcon, type MomentFieldProps } from './moment';
 
 /** The browser's own input lies unseen over the formatted value, and shows while it is typed in. */
 export function MomentField(props: MomentFieldProps) {
@@ -29,7 +29,7 @@ export function MomentField(props: MomentFieldProps) {
             <FieldValue
               value={shown}
               placeholder={rest.placeholder ?? t('choose')}
-              icon={momentIcons[mode]}
+              icon={momentIcon(props)}
             />
           </View>
           <input

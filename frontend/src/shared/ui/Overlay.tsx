@@ -4,9 +4,11 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
+  StyleSheet,
   View,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
 /** Sheets and dialogs float above everything, so a screen that is locked or left sets this false. */
@@ -20,6 +22,7 @@ interface OverlayProps {
 }
 
 const fill = { flex: 1 };
+const fadeIn = FadeIn.duration(150);
 
 /** The dimmed layer under a sheet or dialog. Its children keep their React contexts and stay above the keyboard. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
@@ -31,12 +34,16 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 
   const layer = (
     <GestureHandlerRootView style={fill} onAccessibilityEscape={onClose}>
-      <View
-        className="absolute inset-0 bg-black/50"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
-        testID="overlay-backdrop"
-      />
+      <Animated.View entering={fadeIn} style={StyleSheet.absoluteFill}>
+        <View
+          // Takes a browser's first focus, so that a stray Enter confirms nothing.
+          tabIndex={-1}
+          className="flex-1 bg-black/50 web:outline-none"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          testID="overlay-backdrop"
+        />
+      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"

@@ -14,7 +14,7 @@ export interface SegmentedControlProps<
   kind?: 'choice' | 'tabs';
 }
 
-const SEGMENT_PADDING = 12;
+const SEGMENT_PADDING = 14;
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             className="min-h-11 min-w-11 shrink grow rounded-control px-0.5 py-1"
           >
             <View
-              className={`grow justify-center rounded-[9px] px-1 ${chosen ? 'bg-page' : 'bg-divider'}`}
+              className={`grow justify-center rounded-[9px] ${chosen ? 'bg-page' : 'bg-divider'}`}
             >
               <Text
                 bold={chosen}

@@ -50,7 +50,8 @@ function SheetPanel({
   return (
     <View
       pointerEvents="box-none"
-      className="w-full flex-1 self-center"
+      // A browser would scroll the library's frame to a focused field that is still sliding in.
+      className="w-full flex-1 self-center web:[&>div]:!overflow-clip"
       style={{ maxWidth: sizes.column }}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
     >

@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { SwitchMark } from './SwitchMark';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface SwitchRowProps extends FieldProps {
   value: boolean;
@@ -26,7 +27,8 @@ export function SwitchRow({
   const disabled = Boolean(disabledReason);
   return (
     <FieldFrame {...frame}>
-      <Pressable
+      <Touchable
+        dimDisabled={false}
         role="switch"
         aria-label={label}
         aria-checked={value}
@@ -34,7 +36,7 @@ export function SwitchRow({
         disabled={disabled}
         onPress={() => onChange(!value)}
         testID={frame.testID}
-        className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
+        className="min-h-12 flex-row items-center gap-3 py-1"
       >
         {icon && <Icon name={icon} />}
         <View className="flex-1 gap-0.5">
@@ -48,7 +50,7 @@ export function SwitchRow({
           ) : null}
         </View>
         <SwitchMark on={value} disabled={disabled} />
-      </Pressable>
+      </Touchable>
     </FieldFrame>
   );
 }

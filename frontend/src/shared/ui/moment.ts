@@ -20,10 +20,19 @@ export interface MomentFieldProps extends PickedFieldProps {
   shown: string;
 }
 
-export const momentIcons = {
+const icons = {
   date: 'calendar-blank-outline',
   time: 'clock-outline',
 } as const;
+
+/** The icon gives way to the clear button, so that two fields fit side by side. */
+export function momentIcon({
+  mode,
+  value,
+  clearable,
+}: Pick<MomentFieldProps, 'mode' | 'value' | 'clearable'>) {
+  return clearable && value !== '' ? undefined : icons[mode];
+}
 
 /** Pickers work on local instants; noon, and a day without a clock change, always exist. */
 export function toPickerDate(mode: MomentMode, value: string): Date {
