@@ -23,7 +23,7 @@ export async function createPostgresStore(): Promise<TestStore> {
     ...folder,
     env: { ...folder.env, DATABASE_URL: url.href },
     async remove() {
-      await administer(`drop database ${name} with (force)`);
+      await administer(`drop database ${name}`);
       await folder.remove();
     },
   };
