@@ -3,16 +3,32 @@ import { readFileSync } from 'node:fs';
 import { entities, isTripEntity, type Entity } from '@camper/domain/records';
 
 import { created, deleted, edited, FRIDAY, jpeg } from '../testing/changes.ts';
-import { clientOf, invite, newDevice, secondDeviceOf, type Change, type Client } from '../testing/client.ts';
+import {
+  clientOf,
+  invite,
+  newDevice,
+  secondDeviceOf,
+  type Change,
+  type Client,
+} from '../testing/client.ts';
 import { onEachDatabase } from '../testing/suite.ts';
 import { checkoutPath } from '../testing/testServer.ts';
 
-const roles = ['owner', 'member', 'revoked member', 'stranger', 'nobody'] as const;
+const roles = [
+  'owner',
+  'member',
+  'revoked member',
+  'stranger',
+  'nobody',
+] as const;
 type Role = (typeof roles)[number];
 
 function tripWithContent(): Record<Entity, Change> {
   const trip = created('trip');
-  const changes = entities.map((entity) => [entity, created(entity, trip.record.id)]);
+  const changes = entities.map((entity) => [
+    entity,
+    created(entity, trip.record.id),
+  ]);
   return { ...Object.fromEntries(changes), trip };
 }
 
@@ -27,7 +43,10 @@ async function buildWorld(url: string) {
   const tripId = shared.trip.record.id;
   const revoked = await invite(owner, tripId);
   await owner.ok('DELETE', revoked.path);
-  const [joined, fellow] = [await invite(owner, tripId), await invite(owner, tripId)];
+  const [joined, fellow] = [
+    await invite(owner, tripId),
+    await invite(owner, tripId),
+  ];
   const as: Record<Role, Client> = {
     owner,
     member: joined.member,
@@ -36,7 +55,17 @@ async function buildWorld(url: string) {
     nobody: clientOf(url),
   };
   const secondDevice = await secondDeviceOf(owner);
-  return { as, owner, secondDevice, shared, secret, tripId, joined, fellow, revoked };
+  return {
+    as,
+    owner,
+    secondDevice,
+    shared,
+    secret,
+    tripId,
+    joined,
+    fellow,
+    revoked,
+  };
 }
 type World = Awaited<ReturnType<typeof buildWorld>>;
 type Request = (world: World) => [path: string, body?: object];
@@ -74,7 +103,9 @@ const table: [route: string, target: string, Request, number[]][] = [
 ];
 
 test('the table covers every route', () => {
-  const { paths } = JSON.parse(readFileSync(checkoutPath('backend/generated/openapi.json'), 'utf8'));
+  const { paths } = JSON.parse(
+    readFileSync(checkoutPath('backend/generated/openapi.json'), 'utf8')
+  );
   const routes = Object.keys(paths).flatMap((path) =>
     Object.keys(paths[path]).map((method) => `${method.toUpperCase()} ${path}`)
   );
@@ -86,9 +117,13 @@ onEachDatabase((server) => {
     let world = await buildWorld(server.url);
     const actual = [];
     for (const role of roles) {
-      const { status, bytes } = await world.as[role].call(route.split(' ')[0], ...request(world));
+      const { status, bytes } = await world.as[role].call(
+        route.split(' ')[0],
+        ...request(world)
+      );
       actual.push(status);
-      if (role !== 'owner') expect(String(bytes)).not.toContain(world.secret.trip.record.id);
+      if (role !== 'owner')
+        expect(String(bytes)).not.toContain(world.secret.trip.record.id);
       if (status === 204) world = await buildWorld(server.url);
     }
     expect(actual).toEqual(statuses);
@@ -96,12 +131,15 @@ onEachDatabase((server) => {
 
   test('each role reads exactly its own part', async () => {
     const { as, shared, secret, tripId } = await buildWorld(server.url);
-    const idsOf = (changes: Change[]) => changes.map(({ record }) => record.id).sort();
+    const idsOf = (changes: Change[]) =>
+      changes.map(({ record }) => record.id).sort();
     const { vehicle, ...inTrip } = shared;
     expect((await as.owner.pull()).ids.sort()).toEqual(
       idsOf([vehicle, ...Object.values(inTrip), ...Object.values(secret)])
     );
-    expect((await as.member.pull()).ids.sort()).toEqual(idsOf(Object.values(inTrip)));
+    expect((await as.member.pull()).ids.sort()).toEqual(
+      idsOf(Object.values(inTrip))
+    );
     expect((await as.stranger.pull(undefined, tripId)).ids).toEqual([]);
     expect(await as.stranger.ok('GET', '/shares')).toEqual([]);
     expect(await as.stranger.ok('GET', '/devices')).toHaveLength(1);
@@ -132,23 +170,39 @@ onEachDatabase((server) => {
         deleted(target),
       ];
       expect(await as.member.push(...attempts)).toEqual(
-        attempts.map(({ record }) => ({ id: record.id, status: 'refused', cause: 'forbidden' }))
+        attempts.map(({ record }) => ({
+          id: record.id,
+          status: 'refused',
+          cause: 'forbidden',
+        }))
       );
       for (const role of ['revoked member', 'nobody'] as const) {
-        expect((await as[role].call('POST', '/sync', { changes: attempts })).status).toBe(401);
+        expect(
+          (await as[role].call('POST', '/sync', { changes: attempts })).status
+        ).toBe(401);
       }
       // The same id in a stranger's logbook is a record of its own.
-      expect(await as.stranger.push(deleted(edited(target)))).toEqual([{ id, status: 'stored' }]);
+      expect(await as.stranger.push(deleted(edited(target)))).toEqual([
+        { id, status: 'stored' },
+      ]);
       expect((await as.owner.pull(next)).ids).toEqual([]);
-      expect(await as.owner.push(edited(target))).toEqual([{ id, status: 'stored' }]);
+      expect(await as.owner.push(edited(target))).toEqual([
+        { id, status: 'stored' },
+      ]);
     });
 
     test(`in the shared trip, a member ${isTripEntity(entity) ? 'may' : 'may not'}`, async () => {
       const { as, shared, tripId } = await buildWorld(server.url);
       const { next } = await as.owner.pull();
       const edit = edited(shared[entity]);
-      const results = await as.member.push(created(entity, tripId), edit, deleted(edit));
-      const [status, changed] = isTripEntity(entity) ? ['stored', 2] : ['refused', 0];
+      const results = await as.member.push(
+        created(entity, tripId),
+        edit,
+        deleted(edit)
+      );
+      const [status, changed] = isTripEntity(entity)
+        ? ['stored', 2]
+        : ['refused', 0];
       expect(results).toMatchObject([{ status }, { status }, { status }]);
       expect((await as.owner.pull(next)).ids).toHaveLength(changed);
     });

@@ -22,7 +22,10 @@ function run(script: string, args: string[], env = {}) {
 }
 
 test('the OpenAPI file and the generated client are up to date', () => {
-  expect(run('tools/apiClient.ts', ['--check'])).toMatchObject({ status: 0, stderr: expect.not.stringContaining('stale') });
+  expect(run('tools/apiClient.ts', ['--check'])).toMatchObject({
+    status: 0,
+    stderr: expect.not.stringContaining('stale'),
+  });
 });
 
 test('the stand-in hands out its fixed codes and keeps nothing', async () => {
@@ -45,9 +48,13 @@ test('the web app is served beside the API', async () => {
   writeFileSync(join(web, script), 'script');
   writeFileSync(join(web, `${script}.gz`), gzipSync('script'));
   const server = await startServerProcess({ store, args: ['--web', web] });
-  const get = (path: string, accept = '*/*') => fetch(server.url + path, { headers: { accept } });
+  const get = (path: string, accept = '*/*') =>
+    fetch(server.url + path, { headers: { accept } });
   try {
-    for (const page of [await get('/'), await get('/trip/1?tab=map', 'text/html')]) {
+    for (const page of [
+      await get('/'),
+      await get('/trip/1?tab=map', 'text/html'),
+    ]) {
       expect(await page.text()).toBe('page');
       expect(page.headers.get('cache-control')).toBe('no-cache');
     }
@@ -63,9 +70,14 @@ test('the web app is served beside the API', async () => {
 
     const preflight = await fetch(`${server.url}/media/1`, {
       method: 'OPTIONS',
-      headers: { origin: 'http://localhost:1', 'access-control-request-method': 'PUT' },
+      headers: {
+        origin: 'http://localhost:1',
+        'access-control-request-method': 'PUT',
+      },
     });
-    expect(preflight.headers.get('access-control-allow-methods')).toContain('PUT');
+    expect(preflight.headers.get('access-control-allow-methods')).toContain(
+      'PUT'
+    );
   } finally {
     await server.stop();
   }

@@ -2,7 +2,11 @@ import { CURSOR_START } from '@camper/domain/sync';
 
 import { created, jpeg, many } from '../testing/changes.ts';
 import { clientOf, newDevice, type Client } from '../testing/client.ts';
-import { createPostgresStore, databases, hasPostgres } from '../testing/databases.ts';
+import {
+  createPostgresStore,
+  databases,
+  hasPostgres,
+} from '../testing/databases.ts';
 import { startServerProcess } from '../testing/testServer.ts';
 
 const BATCH = 40;
@@ -32,7 +36,9 @@ describe.each(databases)('on %s', (_name, createStore) => {
         const goal = uploaded.length + uploadsBeforeKill;
         const { promise: reached, resolve } = Promise.withResolvers<void>();
         const writers = Promise.allSettled(
-          [1, 2, 3, 4].map(() => writeUntilKilled(() => uploaded.length >= goal && resolve()))
+          [1, 2, 3, 4].map(() =>
+            writeUntilKilled(() => uploaded.length >= goal && resolve())
+          )
         );
         await reached;
         await server.restart(() => writers);
@@ -42,10 +48,14 @@ describe.each(databases)('on %s', (_name, createStore) => {
       const stored = new Set(ids);
       expect(acknowledged.filter((id) => !stored.has(id))).toEqual([]);
       expect(ids.length % BATCH).toBe(0);
-      const paths = records.flatMap(({ remotePath }) => (remotePath as string) ?? []);
+      const paths = records.flatMap(
+        ({ remotePath }) => (remotePath as string) ?? []
+      );
       expect(paths).toEqual(expect.arrayContaining(uploaded));
       for (const path of paths) {
-        expect((await device.call('GET', path)).bytes.equals(jpeg(100_000))).toBe(true);
+        expect(
+          (await device.call('GET', path)).bytes.equals(jpeg(100_000))
+        ).toBe(true);
       }
     } finally {
       await server.stop();
@@ -59,7 +69,9 @@ describe.each(databases)('on %s', (_name, createStore) => {
   async () => {
     const store = await createPostgresStore();
     // Started together, they also race for the first migration.
-    const servers = await Promise.all([1, 2].map(() => startServerProcess({ store })));
+    const servers = await Promise.all(
+      [1, 2].map(() => startServerProcess({ store }))
+    );
     try {
       const { token } = await newDevice(servers[0].url);
       const clients = servers.map(({ url }) => clientOf(url, token));
@@ -75,7 +87,11 @@ describe.each(databases)('on %s', (_name, createStore) => {
       }
       let isWriting = true;
       const writing = Promise.all(
-        clients.flatMap((client) => [write(client, 200, 8), write(client, 1, 40), write(client, 3, 40)])
+        clients.flatMap((client) => [
+          write(client, 200, 8),
+          write(client, 1, 40),
+          write(client, 3, 40),
+        ])
       ).finally(() => (isWriting = false));
 
       const read: string[] = [];

@@ -18,13 +18,16 @@ onEachDatabase(
         { status: 'refused', cause: 'storageFull' },
         { status: 'stored' },
       ]);
-      const upload = () => owner.call('PUT', `/media/${photo.record.id}`, jpeg(60_000));
+      const upload = () =>
+        owner.call('PUT', `/media/${photo.record.id}`, jpeg(60_000));
       expect(await upload()).toMatchObject(full);
       expect(mediaFilesOf(server.store)).toEqual([]);
 
       await owner.push(deleted(first));
       expect((await upload()).status).toBe(200);
-      expect(await owner.push(second)).toMatchObject([{ cause: 'storageFull' }]);
+      expect(await owner.push(second)).toMatchObject([
+        { cause: 'storageFull' },
+      ]);
       await owner.push(deleted(photo));
       expect(await owner.push(second)).toMatchObject([{ status: 'stored' }]);
     });
@@ -35,7 +38,9 @@ onEachDatabase(
       await a.push(ofA);
       await b.push(ofB);
       const { code } = await a.ok('POST', '/devices/link-code');
-      expect(await b.call('POST', '/devices/link', { code })).toMatchObject(full);
+      expect(await b.call('POST', '/devices/link', { code })).toMatchObject(
+        full
+      );
       expect((await a.pull()).changes).toEqual([ofA]);
       expect((await b.pull()).changes).toEqual([ofB]);
     });
@@ -51,19 +56,28 @@ describe('rate limits', () => {
     const statuses = [];
     for (const address of forwardedFor) {
       const headers = { 'x-forwarded-for': address };
-      statuses.push((await fetch(`${server.url}/devices`, { method: 'POST', headers })).status);
+      statuses.push(
+        (await fetch(`${server.url}/devices`, { method: 'POST', headers }))
+          .status
+      );
     }
     return statuses;
   }
 
-  test.each(['/shares/join', '/devices/link'])('guessing at %s is cut off', async (path) => {
-    server = await startServer({ env: { CODE_ATTEMPTS_PER_HOUR: '2' } });
-    const guess = async () => (await newDevice(server.url)).call('POST', path, { code: '1' });
-    expect([(await guess()).status, (await guess()).status]).toEqual([403, 403]);
-    const third = await guess();
-    expect(third).toMatchObject(refusedWith(429, 'rateLimited'));
-    expect(Number(third.headers.get('retry-after'))).toBeGreaterThan(3000);
-  });
+  test.each(['/shares/join', '/devices/link'])(
+    'guessing at %s is cut off',
+    async (path) => {
+      server = await startServer({ env: { CODE_ATTEMPTS_PER_HOUR: '2' } });
+      const guess = async () =>
+        (await newDevice(server.url)).call('POST', path, { code: '1' });
+      expect([(await guess()).status, (await guess()).status]).toEqual([
+        403, 403,
+      ]);
+      const third = await guess();
+      expect(third).toMatchObject(refusedWith(429, 'rateLimited'));
+      expect(Number(third.headers.get('retry-after'))).toBeGreaterThan(3000);
+    }
+  );
 
   test('a forwarded address counts for nothing by default', async () => {
     server = await startServer({ env: { REGISTRATIONS_PER_HOUR: '1' } });
@@ -71,9 +85,17 @@ describe('rate limits', () => {
   });
 
   test('behind a trusted proxy each client has its own limit, by the address that the proxy added', async () => {
-    server = await startServer({ env: { REGISTRATIONS_PER_HOUR: '1', TRUST_PROXY: 'loopback' } });
+    server = await startServer({
+      env: { REGISTRATIONS_PER_HOUR: '1', TRUST_PROXY: 'loopback' },
+    });
     expect(
-      await registerFrom('192.0.2.1', '192.0.2.2', '192.0.2.9, 192.0.2.1', '2001:db8::1', '2001:db8::2')
+      await registerFrom(
+        '192.0.2.1',
+        '192.0.2.2',
+        '192.0.2.9, 192.0.2.1',
+        '2001:db8::1',
+        '2001:db8::2'
+      )
     ).toEqual([200, 200, 429, 200, 429]);
   });
 });

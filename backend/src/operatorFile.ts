@@ -1,13 +1,18 @@
 import { readFileSync } from 'node:fs';
 
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
 
 import { OperatorError } from './settings.ts';
 
-/** UTF-8, or what its byte order mark says. */
+/** UTF-8, or what its byte order mark or XML declaration says. */
 export function readOperatorFile(path: string): string {
   try {
-    return legacyHookDecode(readFileSync(path), 'utf-8');
+    const bytes = readFileSync(path);
+    return legacyHookDecode(
+      bytes,
+      getEncoding(bytes, { defaultEncoding: 'utf-8' })
+    );
   } catch (error) {
     throw new OperatorError(
       `${path} cannot be read: ${(error as Error).message}`

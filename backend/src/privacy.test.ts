@@ -25,7 +25,10 @@ test('logs hold no tokens, codes, coordinates, ids, addresses or content', async
     // A file where the media folder belongs makes the upload fail.
     writeFileSync(join(server.store.env.DATA_DIR, 'media'), '');
     const failed = await owner.call('PUT', `/media/${photo.record.id}`, jpeg());
-    expect(failed.json.error).toEqual({ code: 'serverError', message: 'The server failed. Try again later.' });
+    expect(failed.json.error).toEqual({
+      code: 'serverError',
+      message: 'The server failed. Try again later.',
+    });
     await owner.ok('GET', '/health');
   } finally {
     await server.stop();
@@ -57,8 +60,17 @@ test('the files on disk hold no token, no code and nothing deleted', async () =>
     const onDisk = globSync(join(server.store.env.DATA_DIR, '*.sqlite*'))
       .map((file) => readFileSync(file, 'latin1'))
       .join();
-    const candidates = ['Bulli', 'Sunset', owner.token!, member.token!, code, linkCode];
-    expect(candidates.filter((text) => onDisk.includes(text))).toEqual(['Bulli']);
+    const candidates = [
+      'Bulli',
+      'Sunset',
+      owner.token!,
+      member.token!,
+      code,
+      linkCode,
+    ];
+    expect(candidates.filter((text) => onDisk.includes(text))).toEqual([
+      'Bulli',
+    ]);
   } finally {
     await server.stop();
   }

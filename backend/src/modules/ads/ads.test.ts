@@ -14,13 +14,19 @@ const placement = {
 };
 const entry = { ...placement, areas: ['trips'], lang: 'de' };
 
-async function adsServedFrom(entries: object[] | undefined, ...queries: string[]) {
+async function adsServedFrom(
+  entries: object[] | undefined,
+  ...queries: string[]
+) {
   const store = createTestStore();
   const file = join(store.env.DATA_DIR, 'ads.json');
   mkdirSync(store.env.DATA_DIR);
   writeFileSync(file, `\uFEFF${JSON.stringify(entries)}`);
   try {
-    const server = await startServer({ store, env: { ADS_FILE: entries ? file : '' } });
+    const server = await startServer({
+      store,
+      env: { ADS_FILE: entries ? file : '' },
+    });
     return await Promise.all(
       queries.map((query) => clientOf(server.url).ok('GET', `/ads?${query}`))
     ).finally(server.stop);
@@ -35,10 +41,17 @@ test('there are no ads by default', async () => {
 
 test('an ad is served without a token, in its areas and language only', async () => {
   expect(
-    await adsServedFrom([entry], 'area=trips&lang=de', 'area=trips&lang=fr', 'area=vehicles&lang=de')
+    await adsServedFrom(
+      [entry],
+      'area=trips&lang=de',
+      'area=trips&lang=fr',
+      'area=vehicles&lang=de'
+    )
   ).toEqual([[placement], [], []]);
 });
 
 test('a link that is not HTTPS stops the start, and is named', async () => {
-  await expect(adsServedFrom([entry, { ...entry, url: 'javascript:alert(1)' }])).rejects.toThrow('[1].url');
+  await expect(
+    adsServedFrom([entry, { ...entry, url: 'javascript:alert(1)' }])
+  ).rejects.toThrow('[1].url');
 });

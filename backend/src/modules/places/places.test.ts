@@ -21,16 +21,25 @@ function fileOf(content: string | Buffer): string {
   writeFileSync(path, content);
   return path;
 }
-const geoJson = (features: object[]) => fileOf(JSON.stringify({ type: 'FeatureCollection', features }));
+const geoJson = (features: object[]) =>
+  fileOf(JSON.stringify({ type: 'FeatureCollection', features }));
 const point = ({ osmId, name, lat, lon }: Campsite) => ({
   id: osmId,
   properties: { name },
   geometry: { type: 'Point', coordinates: [lon, lat] },
 });
-const fjordCamp = { osmId: 'node/123', name: 'Fjord Camp', lat: 60.39, lon: 5.32 };
+const fjordCamp = {
+  osmId: 'node/123',
+  name: 'Fjord Camp',
+  lat: 60.39,
+  lon: 5.32,
+};
 
 describe('reading files', () => {
-  const gpx = (name: string, encoding = 'utf-8') => `<?xml version="1.0" encoding="${encoding}"?>
+  const gpx = (
+    name: string,
+    encoding = 'utf-8'
+  ) => `<?xml version="1.0" encoding="${encoding}"?>
     <gpx><wpt lat="60.39" lon="5.32"><name>${name}</name>
     <desc>wikidata_id=Q1; tourism=camp_site;
       id=node/123</desc></wpt><trk><name>Outline</name></trk></gpx>`;
@@ -43,18 +52,38 @@ describe('reading files', () => {
     ['UTF-16', Buffer.from(`\uFEFF${gpx('Bø', 'utf-16')}`, 'utf16le'), 'Bø'],
     ['Latin-1', Buffer.from(gpx('Bø', 'ISO-8859-1'), 'latin1'), 'Bø'],
   ])('GPX with %s', (_form, content, name) => {
-    expect(readCampsiteFile(fileOf(content)).campsites).toEqual([{ ...fjordCamp, name }]);
+    expect(readCampsiteFile(fileOf(content)).campsites).toEqual([
+      { ...fjordCamp, name },
+    ]);
   });
 
   test('GeoJSON with outlines, the ids of several tools, and what must be skipped', () => {
-    const outline = { type: 'MultiPolygon', coordinates: [[[[5, 60], [7, 60], [7, 61], [5, 60]]]] };
+    const outline = {
+      type: 'MultiPolygon',
+      coordinates: [
+        [
+          [
+            [5, 60],
+            [7, 60],
+            [7, 61],
+            [5, 60],
+          ],
+        ],
+      ],
+    };
     const { geometry } = point(fjordCamp);
     expect(
       readCampsiteFile(
         geoJson([
-          { properties: { '@id': 'way/7', name: 'Outline' }, geometry: outline },
+          {
+            properties: { '@id': 'way/7', name: 'Outline' },
+            geometry: outline,
+          },
           { id: 'a19', properties: null, geometry },
-          { properties: { '@type': 'node', '@id': 5, tags: { name: 'Nested' } }, geometry },
+          {
+            properties: { '@type': 'node', '@id': 5, tags: { name: 'Nested' } },
+            geometry,
+          },
           { id: 'n1', properties: { tourism: 'hotel' }, geometry },
           { id: 'n2', properties: {}, geometry: null },
           { id: 3, properties: {}, geometry },
@@ -66,7 +95,11 @@ describe('reading files', () => {
         { ...fjordCamp, osmId: 'relation/9', name: '' },
         { ...fjordCamp, osmId: 'node/5', name: 'Nested' },
       ],
-      skipped: { 'tagged as something else': 1, 'no valid position': 1, 'no OpenStreetMap id': 1 },
+      skipped: {
+        'tagged as something else': 1,
+        'no valid position': 1,
+        'no OpenStreetMap id': 1,
+      },
     });
   });
 
@@ -87,7 +120,10 @@ onEachDatabase((server) => {
   const load = (paths: string[], replace = true) =>
     loadCampsites(readSettings(server.store.env), paths, { replace });
   async function nearby(lat: number, lon: number): Promise<Campsite[]> {
-    return (await newDevice(server.url)).ok('GET', `/places/nearby?lat=${lat}&lon=${lon}`);
+    return (await newDevice(server.url)).ok(
+      'GET',
+      `/places/nearby?lat=${lat}&lon=${lon}`
+    );
   }
 
   test('loading adds and updates by id, and a bad file among good ones changes nothing', async () => {
@@ -96,7 +132,9 @@ onEachDatabase((server) => {
     const renamed = { ...fjordCamp, name: 'Renamed' };
     await load([geoJson([point(fjordCamp), point(neighbour)])]);
     await load([geoJson([point(fjordCamp), point(renamed)])], false);
-    await expect(load([geoJson([point(fjordCamp)]), fileOf('')])).rejects.toThrow();
+    await expect(
+      load([geoJson([point(fjordCamp)]), fileOf('')])
+    ).rejects.toThrow();
     expect(await nearby(60.39, 5.32)).toEqual([renamed, neighbour]);
   });
 
@@ -104,41 +142,58 @@ onEachDatabase((server) => {
     ['Norway', 62, 6],
     ['the antimeridian', -16.8, 179.98],
     ['the pole', 89.9, 0],
-  ])('around %s the result is that of measuring every site', async (_place, lat, lon) => {
-    const offset = fc.noBias(fc.integer({ min: -1e6, max: 1e6 }));
-    for (const count of [10, 150, 2000]) {
-      const sites = fc.sample(fc.tuple(offset, offset), { seed: count, numRuns: count }).map(([north, east], index) => ({
-        osmId: `node/${index}`,
-        name: '',
-        lat: Math.min(lat, 89.3) + north * 7e-7,
-        lon: ((lon + east * 1e-6 + 540) % 360) - 180,
-      }));
-      await load([geoJson(sites.map(point))]);
-      const away = (site: Campsite) => distanceKm({ lat, lon }, site);
-      const nearest = sites.filter((site) => away(site) <= 50).sort((a, b) => away(a) - away(b));
-      expect(nearest).not.toEqual([]);
-      expect(await nearby(lat, lon)).toEqual(nearest.slice(0, 20));
+  ])(
+    'around %s the result is that of measuring every site',
+    async (_place, lat, lon) => {
+      const offset = fc.noBias(fc.integer({ min: -1e6, max: 1e6 }));
+      for (const count of [10, 150, 2000]) {
+        const sites = fc
+          .sample(fc.tuple(offset, offset), { seed: count, numRuns: count })
+          .map(([north, east], index) => ({
+            osmId: `node/${index}`,
+            name: '',
+            lat: Math.min(lat, 89.3) + north * 7e-7,
+            lon: ((lon + east * 1e-6 + 540) % 360) - 180,
+          }));
+        await load([geoJson(sites.map(point))]);
+        const away = (site: Campsite) => distanceKm({ lat, lon }, site);
+        const nearest = sites
+          .filter((site) => away(site) <= 50)
+          .sort((a, b) => away(a) - away(b));
+        expect(nearest).not.toEqual([]);
+        expect(await nearby(lat, lon)).toEqual(nearest.slice(0, 20));
+      }
     }
-  });
+  );
 
-  test.each(['lat=91&lon=0', 'lat=&lon=0', 'lat=1', 'lat=a&lon=1'])('%s is refused', async (query) => {
-    const device = await newDevice(server.url);
-    expect(await device.call('GET', `/places/nearby?${query}`)).toMatchObject(refusedWith(400, 'badRequest'));
-  });
+  test.each(['lat=91&lon=0', 'lat=&lon=0', 'lat=1', 'lat=a&lon=1'])(
+    '%s is refused',
+    async (query) => {
+      const device = await newDevice(server.url);
+      expect(await device.call('GET', `/places/nearby?${query}`)).toMatchObject(
+        refusedWith(400, 'badRequest')
+      );
+    }
+  );
 
   const samples = process.env.SAMPLES_DIR;
-  (samples ? test : test.skip)('the Norwegian samples give the sites nearest to Ålesund', async () => {
-    const paths = ['campsites', 'caravansites'].map((name) => `${samples}/campsites/norway-${name}.gpx`);
-    await load(paths);
-    expect(log.mock.calls.slice(-3).flat()).toEqual([
-      `${paths[0]}: 1453 read`,
-      `${paths[1]}: 385 read`,
-      'Campsites on the server: 1838',
-    ]);
-    expect((await nearby(62.472, 6.155)).slice(0, 3)).toMatchObject([
-      { osmId: 'node/26861403', name: 'Hjelsetgården bobilparkering' },
-      { osmId: 'way/1223800116' },
-      { osmId: 'way/186400087' },
-    ]);
-  });
+  (samples ? test : test.skip)(
+    'the Norwegian samples give the sites nearest to Ålesund',
+    async () => {
+      const paths = ['campsites', 'caravansites'].map(
+        (name) => `${samples}/campsites/norway-${name}.gpx`
+      );
+      await load(paths);
+      expect(log.mock.calls.slice(-3).flat()).toEqual([
+        `${paths[0]}: 1453 read`,
+        `${paths[1]}: 385 read`,
+        'Campsites on the server: 1838',
+      ]);
+      expect((await nearby(62.472, 6.155)).slice(0, 3)).toMatchObject([
+        { osmId: 'node/26861403', name: 'Hjelsetgården bobilparkering' },
+        { osmId: 'way/1223800116' },
+        { osmId: 'way/186400087' },
+      ]);
+    }
+  );
 });

@@ -1,12 +1,21 @@
 import { formatSyncCode, MAX_MEMBERS } from '@camper/domain/sync';
 
 import { created, deleted } from '../../../testing/changes.ts';
-import { clientOf, invite, newDevice, secondDeviceOf, type Change, type Client, type TestDevice } from '../../../testing/client.ts';
+import {
+  clientOf,
+  invite,
+  newDevice,
+  secondDeviceOf,
+  type Change,
+  type Client,
+  type TestDevice,
+} from '../../../testing/client.ts';
 import { onEachDatabase, refusedWith } from '../../../testing/suite.ts';
 
 const notValid = refusedWith(403, 'codeNotValid');
 const shutOut = refusedWith(401, 'unauthorized');
-const join = (device: Client, body: object) => device.call('POST', '/shares/join', body);
+const join = (device: Client, body: object) =>
+  device.call('POST', '/shares/join', body);
 
 onEachDatabase((server) => {
   let owner: TestDevice;
@@ -48,7 +57,9 @@ onEachDatabase((server) => {
     const first = await invite(owner, tripId);
     const second = await invite(owner, tripId);
     expect(second.shareId).toBe(first.shareId);
-    expect(await join(await newDevice(server.url), { code: first.code })).toMatchObject(notValid);
+    expect(
+      await join(await newDevice(server.url), { code: first.code })
+    ).toMatchObject(notValid);
     const members = [
       { userId: owner.userId, role: 'owner' },
       { userId: first.device.userId, role: 'member' },
@@ -66,14 +77,19 @@ onEachDatabase((server) => {
     const staying = await invite(owner, tripId);
     const { device, member, code, shareId, path } = await invite(owner, tripId);
     const tablet = await secondDeviceOf(device);
-    const onTablet = clientOf(server.url, (await join(tablet, { shareId })).json.memberToken);
+    const onTablet = clientOf(
+      server.url,
+      (await join(tablet, { shareId })).json.memberToken
+    );
     expect((await onTablet.pull()).changes).toEqual([trip]);
 
     await owner.ok('DELETE', path);
     expect(await join(device, { code })).toMatchObject(notValid);
     expect(await join(tablet, { shareId })).toMatchObject(notValid);
     expect(await device.ok('GET', '/shares')).toEqual([]);
-    expect(await staying.member.ok('GET', '/shares')).toMatchObject([{ hasCode: false }]);
+    expect(await staying.member.ok('GET', '/shares')).toMatchObject([
+      { hasCode: false },
+    ]);
 
     await join(device, await owner.ok('POST', '/shares', { tripId }));
     expect(await device.ok('GET', '/shares')).toHaveLength(1);
@@ -104,15 +120,23 @@ onEachDatabase((server) => {
     const tombstone = deleted(trip);
     await owner.push(tombstone);
     expect((await member.pull()).records).toEqual([tombstone.record]);
-    expect(await join(await newDevice(server.url), { code })).toMatchObject(notValid);
-    expect(await owner.call('POST', '/shares', { tripId })).toMatchObject(refusedWith(404, 'notFound'));
+    expect(await join(await newDevice(server.url), { code })).toMatchObject(
+      notValid
+    );
+    expect(await owner.call('POST', '/shares', { tripId })).toMatchObject(
+      refusedWith(404, 'notFound')
+    );
   });
 
   test('a share has a limited number of members', async () => {
     const { code } = await owner.ok('POST', '/shares', { tripId });
     const replies = await Promise.all(
-      Array.from({ length: MAX_MEMBERS + 1 }, async () => join(await newDevice(server.url), { code }))
+      Array.from({ length: MAX_MEMBERS + 1 }, async () =>
+        join(await newDevice(server.url), { code })
+      )
     );
-    expect(replies.filter(({ status }) => status !== 200)).toMatchObject([refusedWith(409, 'limitReached')]);
+    expect(replies.filter(({ status }) => status !== 200)).toMatchObject([
+      refusedWith(409, 'limitReached'),
+    ]);
   });
 });
