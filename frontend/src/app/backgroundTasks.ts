@@ -1,1 +1,3 @@
-export {};
+import { listenForFixes } from '@/logbook/recorder';
+
+listenForFixes();
