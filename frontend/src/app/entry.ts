@@ -1,4 +1,5 @@
 import '../../global.css';
+import '@/shared/i18n/instance';
 import './backgroundTasks';
 
 import { registerRootComponent } from 'expo';

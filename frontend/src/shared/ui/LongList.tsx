@@ -8,7 +8,6 @@ import type { Ref } from 'react';
 import { sizes } from '@/shared/theme';
 
 import { useBottomClearance } from './clearance';
-import { WhileOnScreen } from './WhileOnScreen';
 
 export interface LongListProps<Item> extends FlashListProps<Item> {
   /** Leaves room at the end for the screen's floating button. */
@@ -20,18 +19,16 @@ export interface LongListProps<Item> extends FlashListProps<Item> {
 export function LongList<Item>({ underFab, ...list }: LongListProps<Item>) {
   const paddingBottom = useBottomClearance({ fab: underFab });
   return (
-    <WhileOnScreen>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // Otherwise a new first row would lie hidden above the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: sizes.pageMargin,
-          paddingBottom,
-        }}
-        {...list}
-      />
-    </WhileOnScreen>
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Otherwise a new first row would lie hidden above the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: sizes.pageMargin,
+        paddingBottom,
+      }}
+      {...list}
+    />
   );
 }

@@ -8,6 +8,7 @@ import {
 import { sizes } from '@/shared/theme';
 
 import { useBottomClearance } from './clearance';
+import { screenMark } from './screenMark';
 
 export interface ScreenFrameProps {
   children: ReactNode;
@@ -42,6 +43,7 @@ export function ScreenFrame({
   const [height, setHeight] = useState(windowHeight);
   return (
     <View
+      {...screenMark}
       testID={testID}
       className="flex-1 bg-page"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}

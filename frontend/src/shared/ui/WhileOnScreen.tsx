@@ -1,1 +1,0 @@
-export { Fragment as WhileOnScreen } from 'react';
