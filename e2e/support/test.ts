@@ -28,6 +28,11 @@ export const test = base.extend<
   page: async ({ page }, provide) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
+    page.on('console', (message) => {
+      // An error that a screen's boundary catches reaches only the console.
+      if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+        errors.push(new Error(message.text()));
+    });
     await provide(page);
     expect(errors).toEqual([]);
   },

@@ -21,6 +21,7 @@ module.exports = (platform, testMatch) => {
     {
       configFile: path.join(frontend, 'babel.config.js'),
       caller: { name: 'metro', bundler: 'jest', platform },
+      plugins: ['dynamic-import-node'],
     },
   ];
   return {
