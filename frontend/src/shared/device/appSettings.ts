@@ -1,4 +1,13 @@
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
+import { Platform } from 'react-native';
 
-/** Opens the app's page in the phone's settings. Absent in a browser. */
-export const openAppSettings: (() => Promise<void>) | undefined = openSettings;
+/** Absent in a browser. */
+export type SettingsLink = (() => Promise<void>) | undefined;
+
+export const openAppSettings: SettingsLink = () => openSettings();
+
+/** The phone's main location switch. iOS lets an app open only its own page. */
+export const openLocationSettings: SettingsLink = () =>
+  Platform.OS === 'android'
+    ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : openSettings();

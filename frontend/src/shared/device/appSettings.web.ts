@@ -1,2 +1,3 @@
-/** A page cannot open the browser's site settings. */
-export const openAppSettings: (() => Promise<void>) | undefined = undefined;
+// A page cannot open the browser's settings or the system's.
+export const openAppSettings = undefined;
+export const openLocationSettings = undefined;

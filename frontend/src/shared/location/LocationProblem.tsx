@@ -1,13 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { openAppSettings } from '@/shared/device/appSettings';
+import {
+  openAppSettings,
+  openLocationSettings,
+} from '@/shared/device/appSettings';
 import { Notice } from '@/shared/ui/Notice';
 
 import type { LocationFailure } from './types';
 
+const settingsFor = {
+  denied: openAppSettings,
+  approximate: openAppSettings,
+  switchedOff: openLocationSettings,
+  noFix: undefined,
+};
+
 interface LocationProblemProps {
   cause: LocationFailure;
-  /** Offered where the app's settings cannot help. */
+  /** Offered where no setting can help. */
   onRetry?: () => void;
   testID?: string;
 }
@@ -18,7 +28,7 @@ export function LocationProblem({
   testID,
 }: LocationProblemProps) {
   const { t } = useTranslation(['location', 'common']);
-  const needsSettings = cause === 'denied' || cause === 'approximate';
+  const openSettings = settingsFor[cause];
   const isBrowserDenial = cause === 'denied' && !openAppSettings;
   return (
     <Notice
@@ -26,8 +36,8 @@ export function LocationProblem({
       icon="crosshairs-off"
       message={t(`problem.${isBrowserDenial ? 'deniedInBrowser' : cause}`)}
       action={
-        needsSettings && openAppSettings
-          ? { label: t('common:openSettings'), onPress: openAppSettings }
+        openSettings
+          ? { label: t('common:openSettings'), onPress: openSettings }
           : onRetry && { label: t('common:retry'), onPress: onRetry }
       }
       testID={testID}

@@ -1,0 +1,98 @@
+import { matcherFor, searchableText } from '@camper/domain/text';
+import { useWatch } from 'react-hook-form';
+
+import type { OpenTrip } from '@/logbook';
+import { useFormat } from '@/shared/i18n';
+import { ChoiceField } from '@/shared/ui/ChoiceField';
+import { Notice } from '@/shared/ui/Notice';
+
+import { NEW_TRIP } from '../model/values';
+import {
+  type FormProps,
+  idOf,
+  Input,
+  Pair,
+  useEditorText,
+  WIDE_HALF,
+} from './parts';
+
+const TRIPS_WITHOUT_SEARCH = 10;
+
+export interface TripChoice {
+  trips: readonly OpenTrip[];
+  hasLockedTrips: boolean;
+  /** The trip that an existing accommodation lies in. */
+  homeId?: string;
+  /** A move was refused, as it would lose photos that this device does not hold yet. */
+  isMoveBlocked: boolean;
+  onChange: (tripId: string) => void;
+}
+
+interface NameAndTripProps extends FormProps {
+  choice: TripChoice;
+}
+
+export function NameAndTrip({ form, choice }: NameAndTripProps) {
+  const t = useEditorText();
+  const format = useFormat();
+  const tripId = useWatch({ control: form.control, name: 'tripId' });
+  const { trips, homeId, isMoveBlocked } = choice;
+  const options = trips.map(({ id, title, trip: { startDate, endDate } }) => ({
+    value: id,
+    label: title,
+    subtitle: startDate && format.dayRange(startDate, endDate ?? startDate),
+  }));
+  return (
+    <>
+      <Pair>
+        <Input
+          form={form}
+          name="name"
+          label={t('name')}
+          autoCapitalize="words"
+          className={WIDE_HALF}
+        />
+        <ChoiceField
+          label={t('trip.label')}
+          options={[
+            {
+              value: NEW_TRIP,
+              label: t('trip.new'),
+              icon: 'plus',
+              testID: idOf('trip-option-new'),
+            },
+            ...options,
+          ]}
+          filter={
+            trips.length > TRIPS_WITHOUT_SEARCH
+              ? ({ label, subtitle }, query) =>
+                  matcherFor(query)(searchableText(label, subtitle))
+              : undefined
+          }
+          value={tripId}
+          onChange={choice.onChange}
+          className={WIDE_HALF}
+          testID={idOf('trip')}
+        />
+      </Pair>
+      {tripId === NEW_TRIP && (
+        <Input
+          form={form}
+          name="newTripTitle"
+          label={t('trip.newTitle')}
+          hint={t(
+            choice.hasLockedTrips ? 'trip.newHintLocked' : 'trip.newHint'
+          )}
+          selectTextOnFocus
+        />
+      )}
+      {homeId && tripId !== homeId && (
+        <Notice
+          tone={isMoveBlocked ? 'danger' : 'neutral'}
+          message={t(isMoveBlocked ? 'trip.moveBlocked' : 'trip.moving')}
+          testID={idOf('moving')}
+        />
+      )}
+    </>
+  );
+}

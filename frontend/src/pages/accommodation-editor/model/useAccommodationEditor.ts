@@ -1,0 +1,98 @@
+import { paymentsOf } from '@camper/domain/accommodations';
+import type { Expense } from '@camper/domain/records';
+import { useState } from 'react';
+
+import {
+  accommodationChanges,
+  accommodationFormSchema,
+  NEW_TRIP,
+  startingDates,
+  toAccommodationValues,
+} from '@/features/accommodation-editor';
+import { useEditor, useTrips } from '@/logbook';
+import { useToday } from '@/shared/device/useToday';
+import {
+  useAppNavigation,
+  useParams,
+} from '@/shared/navigation/useAppNavigation';
+import { photoFiles } from '@/shared/photos';
+
+import { type Opening, useWritableTrips } from './useOpening';
+
+export function useAccommodationEditor(
+  { subject, start }: Opening,
+  expenses: readonly Expense[]
+) {
+  const params = useParams<'AccommodationEditor'>();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const trips = useWritableTrips();
+  const hasLockedTrips = useTrips().some(({ locked }) => locked);
+  const [isMoveBlocked, setMoveBlocked] = useState(false);
+  const { record } = subject;
+  const stored = {
+    record,
+    payments: record ? paymentsOf(record.id, expenses) : [],
+  };
+
+  const editor = useEditor({
+    subject,
+    schema: accommodationFormSchema(stored),
+    toValues: ({ photos }) => toAccommodationValues(start, photos),
+    titleOf: ({ name }) => name,
+    tripIdOf: ({ tripId }) => (tripId === NEW_TRIP ? undefined : tripId),
+    toChanges: (output, target) =>
+      accommodationChanges(output, target, stored.payments, today),
+
+    // A move deletes the originals, and only a file that is here can be copied.
+    async beforeSave({ tripId, photos }) {
+      if (!record || tripId === record.tripId) return true;
+      const areHere = await Promise.all(
+        photos.map(({ id }) => photoFiles.has(id))
+      );
+      setMoveBlocked(areHere.includes(false));
+      return !areHere.includes(false);
+    },
+
+    // The page underneath shows another record, or one that the move has deleted.
+    onSaved({ id, tripId = '' }) {
+      const target = { tripId, accommodationId: id };
+      if (params.intent === 'again')
+        navigation.replace('AccommodationDetail', target);
+      else if (record && record.id !== id)
+        navigation.popTo('AccommodationDetail', target);
+      else navigation.close();
+    },
+  });
+
+  /** Dates that were only proposed follow the trip; those that the user chose stay. */
+  function chooseTrip(tripId: string) {
+    const { getValues, setValue } = editor.form;
+    const proposalFor = (id: string) =>
+      startingDates(
+        params,
+        trips.find((trip) => trip.id === id),
+        today
+      );
+    const proposed = proposalFor(getValues('tripId'));
+    const ends = ['checkIn', 'checkOut'] as const;
+    if (!record && ends.every((end) => getValues(end) === proposed[end])) {
+      for (const end of ends) setValue(end, proposalFor(tripId)[end]);
+    }
+    setValue('tripId', tripId);
+    setMoveBlocked(false);
+  }
+
+  const homeId = record?.tripId;
+  return {
+    editor,
+    stored,
+    tripChoice: {
+      trips,
+      hasLockedTrips,
+      homeId,
+      isMoveBlocked,
+      onChange: chooseTrip,
+    },
+  };
+}
