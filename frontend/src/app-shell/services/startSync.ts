@@ -1,3 +1,1 @@
-export function startSync(): () => void {
-  return () => {};
-}
+export { startSync } from '@/logbook/sync';

@@ -9,12 +9,9 @@ import {
 import { dequal } from 'dequal';
 
 import { liveRecord, recordBucket, type Row } from './buckets';
-import {
-  dependentRemovals,
-  dropOtherVersions,
-  dropTripContent,
-} from './cascade';
+import { dependentRemovals, dropOtherVersions, forgetTrip } from './cascade';
 import { type Change, CommitRefusal } from './changes';
+import { lineageAfter, lineageOf } from './lineage';
 import type { Transaction } from './transaction';
 import { discardPhotoFiles } from './unusedPhotos';
 
@@ -46,13 +43,18 @@ function validated({ entity }: Change, fields: object): Version {
 
 function pendingRow(before: Row | undefined, record: Version): Row {
   const baseRev = before?.pending ? before.pending.baseRev : before?.record.rev;
-  return { ...before, record, pending: baseRev ? { baseRev } : {} };
+  const pending = {
+    ...(baseRev && { baseRev }),
+    ...(before && isTombstone(record) && { lineage: lineageOf(before.record) }),
+  };
+  return { ...before, record, pending, isOwnEdit: true };
 }
 
 const withoutStamps = (version: Version) => ({
   ...version,
   updatedAt: 0,
   rev: 0,
+  lineage: 0,
 });
 
 async function applyPut(tx: Transaction, change: Change, stamper: Stamper) {
@@ -65,10 +67,12 @@ async function applyPut(tx: Transaction, change: Change, stamper: Stamper) {
     if (!liveRecord(trips.get(record.tripId ?? '')))
       throw new CommitRefusal('deleted');
   }
+  const stamps = stampsAfter(before, stamper);
   const version = validated(change, {
     ...(before && unknownFields(entity, before.record)),
     ...record,
-    ...stampsAfter(before, stamper),
+    ...stamps,
+    lineage: before && lineageAfter(before.record, stamps),
   });
   if (before && dequal(withoutStamps(before.record), withoutStamps(version)))
     return;
@@ -89,7 +93,7 @@ async function applyRemoval(tx: Transaction, change: Change, stamper: Stamper) {
     )
   );
 
-  if (entity === 'trip') return dropTripContent(tx, id);
+  if (entity === 'trip') return forgetTrip(tx, id);
   if (entity === 'photo') await discardPhotoFiles(tx, [id]);
   await dropOtherVersions(tx, ({ version }) => version.id === id);
   await applyChanges(tx, await dependentRemovals(tx, entity, record), stamper);

@@ -1,5 +1,6 @@
 import type { Entity, RecordOf, Version } from '@camper/domain/records';
 import { isTombstone } from '@camper/domain/records';
+import type { RefusalCause } from '@camper/domain/sync';
 import type { TripSummary } from '@camper/domain/trips';
 
 import type { Keyed, Pages } from './pages';
@@ -12,22 +13,41 @@ export interface Membership {
   ended?: boolean;
 }
 
+export interface Pending {
+  baseRev?: string;
+  /**
+   * Absent for an edit that has yet to be sent. `sent` waits for a pull to
+   * return it; `resend` was safe once, on a server that has lost it since.
+   */
+  stage?: 'sent' | 'resend';
+  refused?: RefusalCause;
+  /** A tombstone's lineage, which it cannot carry itself. */
+  lineage?: string[];
+}
+
 /** A record with what only this device knows about it. */
 export interface Row<E extends Entity = Entity> {
   record: Version<E>;
   /** Set while the record has a change that no server is known to hold. */
-  pending?: { baseRev?: string };
+  pending?: Pending;
+  /** This device made the version. */
+  isOwnEdit?: boolean;
   /** On a trip's row. */
   membership?: Membership;
   /** On a trip's row: protection was removed elsewhere, and holds here until one unlock. */
   staysLocked?: boolean;
 }
 
+export type EntityCounts = Partial<Record<Entity, number>>;
+
 /** A trip as start-up reads it. Derived from the trip's own buckets. */
 export interface IndexRow extends Row<'trip'> {
   summary?: TripSummary;
-  /** How many pending rows each of the trip's buckets holds. */
-  pendingCounts?: Partial<Record<Entity, number>>;
+  /** How many rows of each of the trip's buckets are due to be sent. */
+  pendingCounts?: EntityCounts;
+  refusedCounts?: EntityCounts;
+  /** Photos whose image has not reached the server. */
+  uploadCount?: number;
 }
 
 /** Names a list of rows that is loaded and written together. */

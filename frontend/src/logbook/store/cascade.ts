@@ -7,7 +7,8 @@ import {
 import { liveRecords, recordBucket } from './buckets';
 import { type Change, remove } from './changes';
 import { discardDraft, drafts } from './drafts';
-import { otherVersions } from './otherVersions';
+import { type OtherVersion, otherVersions } from './otherVersions';
+import { discardRemovedWork, removedWork } from './removedWork';
 import type { Transaction } from './transaction';
 import { discardPhotoFiles } from './unusedPhotos';
 
@@ -17,22 +18,34 @@ export async function dropTripContent(
   tripId: string
 ): Promise<void> {
   const buckets = tripEntities.map((entity) => recordBucket(entity, tripId));
-  await tx.prepare([...buckets, drafts, otherVersions]);
+  await tx.prepare([...buckets, otherVersions]);
   for (const bucket of buckets) {
     const open = await tx.open(bucket);
     const ids = open.rows().map(({ record }) => record.id);
     if (bucket.entity === 'photo') await discardPhotoFiles(tx, ids);
     ids.forEach(open.drop);
   }
+  await dropOtherVersions(tx, (other) => other.tripId === tripId);
+}
+
+/** A removal by this device's user also takes along their unsaved work in the trip. */
+export async function forgetTrip(
+  tx: Transaction,
+  tripId: string
+): Promise<void> {
+  await tx.prepare([drafts, removedWork]);
+  await dropTripContent(tx, tripId);
   for (const { record } of (await tx.open(drafts)).rows()) {
     if (record.tripIds.includes(tripId)) await discardDraft(tx, record);
   }
-  await dropOtherVersions(tx, (other) => other.tripId === tripId);
+  for (const { record } of (await tx.open(removedWork)).rows()) {
+    if (record.trip?.id === tripId) await discardRemovedWork(tx, record.id);
+  }
 }
 
 export async function dropOtherVersions(
   tx: Transaction,
-  matches: (other: { tripId?: string; version: { id: string } }) => boolean
+  matches: (other: OtherVersion) => boolean
 ): Promise<void> {
   const kept = await tx.open(otherVersions);
   for (const { record } of kept.rows())

@@ -19,6 +19,8 @@ export interface DamageReport {
   tripId?: string;
   /** The user has been told. */
   seen?: boolean;
+  /** Sync has been told to fetch everything again. */
+  refetched?: boolean;
 }
 
 export const damageReports = deviceBucket<DamageReport>('damage');
@@ -30,6 +32,8 @@ export const setAsideKey = (key: string, now: number) =>
 export function tripRowIn({
   summary: _summary,
   pendingCounts: _pendingCounts,
+  refusedCounts: _refusedCounts,
+  uploadCount: _uploadCount,
   ...row
 }: IndexRow): Row<'trip'> {
   return row;

@@ -3,12 +3,14 @@ import { summariseTrip } from '@camper/domain/trips';
 import { dequal } from 'dequal';
 
 import {
+  type EntityCounts,
   type IndexRow,
   liveRecords,
   recordBucket,
   type Row,
   tripIndex,
 } from './buckets';
+import { awaitsUpload, isDue, isRefused } from './pendingRows';
 import type { Transaction } from './transaction';
 
 const SUMMARISED: Entity[] = [
@@ -18,6 +20,11 @@ const SUMMARISED: Entity[] = [
   'stage',
   'track',
 ];
+
+function setCount(counts: EntityCounts, entity: Entity, rows: Row[]) {
+  if (rows.length > 0) counts[entity] = rows.length;
+  else delete counts[entity];
+}
 
 async function indexRowOf(
   tx: Transaction,
@@ -31,15 +38,19 @@ async function indexRowOf(
   const [row] = await rowsOf('trip');
   if (!row) return undefined;
 
-  const pendingCounts = { ...before?.pendingCounts };
+  const counts = {
+    pendingCounts: { ...before?.pendingCounts },
+    refusedCounts: { ...before?.refusedCounts },
+    uploadCount: before?.uploadCount ?? 0,
+  };
   for (const entity of changed) {
-    const count = (await rowsOf(entity)).filter(
-      ({ pending }) => pending
-    ).length;
-    if (count > 0) pendingCounts[entity] = count;
-    else delete pendingCounts[entity];
+    const rows = await rowsOf(entity);
+    setCount(counts.pendingCounts, entity, rows.filter(isDue));
+    setCount(counts.refusedCounts, entity, rows.filter(isRefused));
+    if (entity === 'photo')
+      counts.uploadCount = rows.filter(awaitsUpload).length;
   }
-  if (isTombstone(row.record)) return { ...row, pendingCounts };
+  if (isTombstone(row.record)) return { ...row, ...counts };
 
   const summary = summariseTrip(
     {
@@ -50,7 +61,7 @@ async function indexRowOf(
     },
     row.record.startDate
   );
-  return { ...row, pendingCounts, summary };
+  return { ...row, ...counts, summary };
 }
 
 /** Brings the index up to date with the changed entities of each trip. */

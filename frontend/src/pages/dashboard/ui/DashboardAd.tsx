@@ -1,3 +1,5 @@
+import { AdSlot } from '@/features/partner-ads';
+
 export function DashboardAd() {
-  return null;
+  return <AdSlot area="dashboard" />;
 }

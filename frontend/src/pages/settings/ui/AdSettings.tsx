@@ -1,3 +1,1 @@
-export function AdSettings() {
-  return null;
-}
+export { AdToggles as AdSettings } from '@/features/partner-ads';

@@ -1,3 +1,5 @@
+import { AdSlot } from '@/features/partner-ads';
+
 export function TripsAd() {
-  return null;
+  return <AdSlot area="trips" className="mb-4" />;
 }

@@ -1,0 +1,2 @@
+export { DeviceSyncScreen } from './ui/DeviceSyncScreen';
+export { SyncSettingsRows } from './ui/SyncSettingsRows';

@@ -1,0 +1,1 @@
+export { NearbyCampsites } from './ui/NearbyCampsites';

@@ -1,0 +1,2 @@
+export { AdSlot } from './ui/AdSlot';
+export { AdToggles } from './ui/AdToggles';
