@@ -8,6 +8,7 @@ import { useParams } from '@/shared/navigation/useAppNavigation';
 
 import { useAccommodationEditor } from '../model/useAccommodationEditor';
 import { type Opening, useOpening } from '../model/useOpening';
+import { NearbySearch } from './NearbySearch';
 
 export function AccommodationEditorPage() {
   const { tripId, accommodationId } = useParams<'AccommodationEditor'>();
@@ -39,6 +40,7 @@ function AccommodationEditor({ opening, expenses }: AccommodationEditorProps) {
       stored={stored}
       tripChoice={tripChoice}
       trip={chosen?.trip}
+      nearbySearch={<NearbySearch form={editor.form} />}
       others={inTrip.filter(({ id }) => id !== stored.record?.id)}
     />
   );

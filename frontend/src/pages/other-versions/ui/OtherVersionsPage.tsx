@@ -1,5 +1,28 @@
-import { AbsentPage } from '@/shared/navigation/AbsentPage';
+import { useTranslation } from 'react-i18next';
+
+import { OtherVersionsScreen } from '@/features/other-versions';
+import { sync, useReviews } from '@/logbook/sync';
+import { PageHeader } from '@/shared/navigation/PageHeader';
+import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { showToast } from '@/shared/ui/toast';
 
 export function OtherVersionsPage() {
-  return <AbsentPage state="missing" />;
+  const { t } = useTranslation('sync');
+  const { navigate, close } = useAppNavigation();
+  return (
+    <OtherVersionsScreen
+      header={<PageHeader title={t('versions.title')} />}
+      reviews={useReviews()}
+      onRestore={(id) =>
+        sync.restoreVersion(id).then(() => showToast(t('versions.restored')))
+      }
+      onDismiss={sync.dismissVersion}
+      onSaveAgain={(id) =>
+        sync.saveAgain(id).then(() => showToast(t('removed.saved')))
+      }
+      onDiscard={sync.discardRemovedWork}
+      onUnlock={(tripId) => navigate('TripDetail', { tripId })}
+      onClose={close}
+    />
+  );
 }

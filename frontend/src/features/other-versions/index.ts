@@ -1,0 +1,1 @@
+export { OtherVersionsScreen } from './ui/OtherVersionsScreen';

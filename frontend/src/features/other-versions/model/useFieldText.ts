@@ -1,0 +1,80 @@
+import { type Extra, facilities, type Version } from '@camper/domain/records';
+import { useTranslation } from 'react-i18next';
+
+import { contentOf } from '@/logbook/sync';
+import { useFormat } from '@/shared/i18n';
+
+import { type Field, fieldKinds } from './differences';
+
+/** Where the labels of a field's codes stand. */
+const choiceLabels: Partial<Record<Field, string[]>> = {
+  kind: ['accommodation:kind', 'sync:choice'],
+  type: ['sync:choice'],
+  fuel: ['sync:choice'],
+  category: ['expenses:category'],
+  status: ['trips:status'],
+  priceBasis: ['accommodation:priceBasis'],
+  bookingStatus: ['accommodation:status'],
+};
+
+/** A field's value as the user's screens would write it. */
+export function useFieldText(): (version: Version, field: Field) => string {
+  const { t } = useTranslation(['sync', 'common', 'accommodation']);
+  const format = useFormat();
+  const flag = (value: boolean) => t(value ? 'common:yes' : 'common:no');
+
+  return (version, field) => {
+    const content = contentOf(version);
+    const money = (amount: number) =>
+      format.money(amount, String(content.currency));
+    const extra = ({
+      label,
+      kind,
+      basis,
+      amount,
+      people,
+      quantity,
+      meterStart,
+      meterEnd,
+    }: Extra) =>
+      [
+        label || t(`accommodation:extra.${kind}`),
+        money(amount),
+        t(`accommodation:extraBasis.${basis}`),
+        ...[people, quantity, meterStart, meterEnd].flatMap((value) =>
+          value === undefined ? [] : format.number(value)
+        ),
+      ].join(' · ');
+    const writers = {
+      text: String,
+      flag,
+      money,
+      day: format.day,
+      time: format.time,
+      instant: format.instant,
+      distance: format.distance,
+      length: format.length,
+      country: format.countryName,
+      number: (value: number) => format.number(value, 6),
+      choice: (code: string) =>
+        t(
+          (choiceLabels[field] ?? []).map((labels) => `${labels}.${code}`),
+          { defaultValue: code }
+        ),
+      extras: (extras: Extra[]) => extras.map(extra).join('\n'),
+      facilities: (known: Record<string, boolean>) =>
+        facilities
+          .filter((name) => name in known)
+          .map(
+            (name) =>
+              `${t(`accommodation:facility.${name}`)} · ${flag(known[name])}`
+          )
+          .join('\n'),
+    };
+    const value = content[field];
+    return (
+      (value !== undefined && writers[fieldKinds[field]](value as never)) ||
+      t('versions.empty')
+    );
+  };
+}
