@@ -14,7 +14,10 @@ import { StreetMapSwitch } from './StreetMapSwitch';
 import { mapSettings, useStreetMap } from './streetMap';
 import { useMapPage, usePageHtml } from './useMapPage';
 
-const WATER = { light: '#D9E8F0', dark: '#0F1A22' };
+const TERRAIN = {
+  light: { water: '#D9E8F0', border: '#BCC3C7' },
+  dark: { water: '#0F1A22', border: '#555555' },
+};
 
 export interface MapViewProps {
   pins?: readonly MapPin[];
@@ -53,9 +56,8 @@ export function MapView({
   const { frame, isReady, send, receive } = useMapPage(
     {
       colors: {
-        water: WATER[scheme],
+        ...TERRAIN[scheme],
         land: colors.tile,
-        border: colors.rim,
         accent: colors.accent,
         muted: colors.secondary,
         surface: colors.raised,

@@ -8,6 +8,7 @@ import type { Accommodation, Expense } from '@camper/domain/records';
 
 import { type Change, put, remove, type SaveTarget } from '@/logbook';
 import { newId } from '@/shared/device/newId';
+import { positionText } from '@/shared/map';
 
 import type { AccommodationOutput } from './formSchema';
 
@@ -22,11 +23,14 @@ function recordFields(output: Output, stored?: Accommodation) {
   const { newTripTitle, markPaid, refunds, position, priceMode, ...rest } =
     output;
   const { facilities, extras, deposit } = rest;
+  // The field shows six decimals, which must not round what was imported.
+  const point =
+    positionText(position) === positionText(stored) ? stored : position;
   const isFree = priceMode === 'free';
   return {
     ...rest,
-    lat: position?.lat,
-    lon: position?.lon,
+    lat: point?.lat,
+    lon: point?.lon,
     rating: rest.rating ?? undefined,
     wouldReturn: rest.wouldReturn ?? undefined,
     facilities: Object.keys(facilities).length > 0 ? facilities : undefined,

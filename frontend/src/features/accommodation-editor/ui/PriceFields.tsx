@@ -41,6 +41,7 @@ export function PriceFields({ form, payments }: PriceFieldsProps) {
   });
   const bookingStatus = useWatch({ control, name: 'bookingStatus' });
   const priced = usePriced(form);
+  const paidOn = paymentDay(priced, today);
   const { state, stillToPay } = balanceOf(
     { ...priced, bookingStatus },
     payments
@@ -102,7 +103,7 @@ export function PriceFields({ form, payments }: PriceFieldsProps) {
           label={t('accommodation:paid')}
           hint={t('price.paidHint', {
             amount: format.money(stillToPay, priced.currency),
-            day: format.day(paymentDay(priced, today)),
+            day: format.day(paidOn, { year: paidOn !== today }),
           })}
           testID={idOf('paid')}
         />

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { Badge } from '@/shared/ui/Badge';
 import { partID } from '@/shared/ui/choice';
@@ -10,6 +12,7 @@ import type { PhotoDraft } from '../photoDraft';
 import { PhotoImage } from './PhotoImage';
 
 export const TILE = 72;
+const GAP = 8;
 
 interface PhotoStripProps {
   photos: PhotoDraft[];
@@ -27,8 +30,16 @@ export function PhotoStrip({
 }: PhotoStripProps) {
   const { t } = useTranslation('photos');
   const total = photos.length;
+  const list = useRef<FlatList<PhotoDraft>>(null);
+  const totalShown = useRef(total);
+  function revealNewest() {
+    if (total > totalShown.current)
+      list.current?.scrollToOffset({ offset: total * (TILE + GAP) });
+    totalShown.current = total;
+  }
   return (
     <DraggableFlatList
+      ref={list}
       horizontal
       data={photos}
       extraData={photos}
@@ -37,7 +48,7 @@ export function PhotoStrip({
       // Leaves vertical swipes to the form around it.
       activationDistance={12}
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealNewest}
       containerStyle={{ flexShrink: 1 }}
       renderItem={({ item, drag, isActive }) => {
         const number = photos.findIndex(({ id }) => id === item.id) + 1;
