@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { editor, stored } from '@testing/accommodationEditor';
 import { anAccommodation, anExpense, aTrip } from '@testing/records';
@@ -118,4 +118,6 @@ test('the currency picker searches by name, and offers recent ones first', async
     'ISK',
     'NOK',
   ]);
+  await editor.press('currency-option-NOK');
+  await waitFor(() => expect(editor.query('price-error')).toBeNull());
 });

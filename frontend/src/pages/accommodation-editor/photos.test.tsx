@@ -150,3 +150,16 @@ test('a move that would lose a photo which has not arrived yet is refused', asyn
     { id: 'photo', tripId: 'trip' },
   ]);
 });
+
+test('the viewer opens on the chosen photo, and turns with its buttons', async () => {
+  await editor.edit([...withPhoto, aPhoto({ id: 'second', order: 1 })]);
+  await openPhoto(1);
+  await editor.press('photos-view');
+  expect(screen.getByTestId('photo-viewer-next')).toBeDisabled();
+  await press('photo-viewer-previous');
+  await waitFor(() =>
+    expect(screen.getByTestId('photo-viewer')).toHaveTextContent(
+      /Photo 1 of 2.*Sunset/
+    )
+  );
+});

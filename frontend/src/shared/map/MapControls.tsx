@@ -16,7 +16,7 @@ export function MapControls({ hasContent, send, testID }: MapControlsProps) {
   const { t } = useTranslation('map');
   return (
     <View
-      className="absolute right-2 top-2 rounded-control bg-raised"
+      className="absolute right-2 top-2 rounded-control border border-rim bg-raised"
       style={shadow}
     >
       <IconButton

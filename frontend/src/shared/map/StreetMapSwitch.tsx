@@ -30,7 +30,7 @@ export function StreetMapSwitch({ testID }: StreetMapSwitchProps) {
         aria-checked={isOn}
         onPress={() => (isAccepted ? switchTo(!isOn) : setAsking(true))}
         testID={testID}
-        className={`min-h-11 shrink flex-row items-center gap-1.5 rounded-full px-3 ${isOn ? 'bg-selected' : 'bg-raised'}`}
+        className={`min-h-11 shrink flex-row items-center gap-1.5 rounded-full border border-rim px-3 ${isOn ? 'bg-selected' : 'bg-raised'}`}
         style={shadow}
       >
         <Icon name={isOn ? 'check' : 'map-outline'} size={18} tone={tone} />

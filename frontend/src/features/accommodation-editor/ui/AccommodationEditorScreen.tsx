@@ -13,6 +13,7 @@ import { Notice } from '@/shared/ui/Notice';
 
 import type { AccommodationForm, Stored } from '../model/formSchema';
 import type { EditorParams } from '../model/start';
+import { useFreshErrors } from '../model/useFreshErrors';
 import { ArrivalSection } from './ArrivalSection';
 import { BookingSection } from './BookingSection';
 import { DatesField } from './DatesField';
@@ -48,6 +49,7 @@ export function AccommodationEditorScreen({
 }: AccommodationEditorScreenProps) {
   const t = useEditorText();
   const { form } = editor;
+  useFreshErrors(form);
   const [isAddingPhotos, setAddingPhotos] = useState(false);
   const { record, payments } = stored;
   const lastPosition = [...others]

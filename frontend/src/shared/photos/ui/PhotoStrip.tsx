@@ -62,12 +62,16 @@ export function PhotoStrip({
               testID={partID(testID, 'photo')}
             >
               <PhotoImage photoId={item.id} side={TILE} />
-              {number === 1 && total > 1 && (
-                <View className="absolute inset-x-0.5 bottom-1 items-center">
-                  <Badge label={t('cover')} tone="onPhoto" />
-                </View>
-              )}
             </Touchable>
+            {number === 1 && total > 1 && (
+              <View
+                pointerEvents="none"
+                className="absolute bottom-1 items-center"
+                style={{ width: TILE }}
+              >
+                <Badge label={t('cover')} tone="onPhoto" />
+              </View>
+            )}
           </View>
         );
       }}
