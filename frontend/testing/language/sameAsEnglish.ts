@@ -6,6 +6,7 @@ export const sameAsEnglish: Record<string, string[]> = {
     ...everywhere,
     'kWh',
     'Hotel',
+    'Server',
     'Name',
     'Status',
     'Filter',

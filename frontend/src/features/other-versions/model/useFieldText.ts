@@ -6,16 +6,14 @@ import { useFormat } from '@/shared/i18n';
 
 import { type Field, fieldKinds } from './differences';
 
-/** Where the labels of a field's codes stand. */
-const choiceLabels: Partial<Record<Field, string[]>> = {
-  kind: ['accommodation:kind', 'sync:choice'],
-  type: ['sync:choice'],
-  fuel: ['sync:choice'],
-  category: ['expenses:category'],
-  status: ['trips:status'],
-  priceBasis: ['accommodation:priceBasis'],
-  bookingStatus: ['accommodation:status'],
-};
+/** Where the label of a field's code may stand. */
+function labelKeys(field: Field, code: string): string[] {
+  if (field === 'category') return [`expenses:category.${code}`];
+  if (field === 'status') return [`trips:status.${code}`];
+  if (field === 'priceBasis') return [`accommodation:priceBasis.${code}`];
+  if (field === 'bookingStatus') return [`accommodation:status.${code}`];
+  return [`accommodation:kind.${code}`, `sync:choice.${code}`];
+}
 
 /** A field's value as the user's screens would write it. */
 export function useFieldText(): (version: Version, field: Field) => string {
@@ -58,7 +56,7 @@ export function useFieldText(): (version: Version, field: Field) => string {
       number: (value: number) => format.number(value, 6),
       choice: (code: string) =>
         t(
-          (choiceLabels[field] ?? []).map((labels) => `${labels}.${code}`),
+          labelKeys(field, code),
           { defaultValue: code }
         ),
       extras: (extras: Extra[]) => extras.map(extra).join('\n'),
