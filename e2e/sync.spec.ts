@@ -11,7 +11,10 @@ async function saveStageNotes(page: Page, notes: string) {
   await shown(page, 'stage-editor-save').click();
 }
 
-test('acceptance 9: a place added by the member who entered the code appears for the owner', async ({ page, other }) => {
+test('acceptance 9: a place added by the member who entered the code appears for the owner', async ({
+  page,
+  other,
+}) => {
   await seed(page, [aTrip()]);
   await shareTrip(page, other);
   await expect(shown(page, 'share-member')).toHaveCount(2);
@@ -23,10 +26,15 @@ test('acceptance 9: a place added by the member who entered the code appears for
   await shown(other, 'place-editor-save').click();
 
   // The owner does nothing: the periodic sync brings it into the open view.
-  await expect(page.getByText('Waterfall').filter({ visible: true })).toBeVisible({ timeout: 60_000 });
+  await expect(
+    page.getByText('Waterfall').filter({ visible: true })
+  ).toBeVisible({ timeout: 60_000 });
 });
 
-test('acceptance 10: an expense edited offline is kept under the badge, and syncs when the network returns', async ({ page, other }) => {
+test('acceptance 10: an expense edited offline is kept under the badge, and syncs when the network returns', async ({
+  page,
+  other,
+}) => {
   await seed(page, [aTrip(), anExpense()]);
   await shareTrip(page, other);
   await other.goto('/trip/trip?section=expenses');
@@ -47,45 +55,72 @@ test('acceptance 10: an expense edited offline is kept under the badge, and sync
   await expect(shown(other, 'trip-expenses-row')).toContainText('72.50');
 });
 
-test('acceptance 11: a stage form keeps its text when a change arrives, and the notice follows Save', async ({ page, other }) => {
+test('acceptance 11: a stage form keeps its text when a change arrives, and the notice follows Save', async ({
+  page,
+  other,
+}) => {
   await seed(page, [aTrip(), aStage()]);
   await shareTrip(page, other);
   await page.goto('/trip/trip/stage/stage');
   await shown(page, 'stage-editor-notes').fill('Typed here');
 
-  await Promise.all([receive(page, 'Saved there'), saveStageNotes(other, 'Saved there')]);
+  await Promise.all([
+    receive(page, 'Saved there'),
+    saveStageNotes(other, 'Saved there'),
+  ]);
   await expect(shown(page, 'stage-editor-notes')).toHaveValue('Typed here');
   await expect(shown(page, 'shell-newer-version')).toHaveCount(0);
 
   await shown(page, 'stage-editor-save').click();
-  await expect(shown(page, 'shell-newer-version')).toContainText('Newer version available');
+  await expect(shown(page, 'shell-newer-version')).toContainText(
+    'Newer version available'
+  );
   await shown(page, 'shell-newer-version-action').click();
-  await expect(shown(page, 'other-versions-current')).toContainText('Typed here');
-  await expect(shown(page, 'other-versions-other')).toContainText('Saved there');
+  await expect(shown(page, 'other-versions-current')).toContainText(
+    'Typed here'
+  );
+  await expect(shown(page, 'other-versions-other')).toContainText(
+    'Saved there'
+  );
   await shown(page, 'other-versions-restore').click();
   await expect(shown(page, 'other-versions-none')).toBeVisible();
   await page.goto('/trip/trip/stage/stage');
   await expect(shown(page, 'stage-editor-notes')).toHaveValue('Saved there');
 });
 
-test('a form that is closed untouched after a change arrived pushes nothing', async ({ page, other }) => {
+test('a form that is closed untouched after a change arrived pushes nothing', async ({
+  page,
+  other,
+}) => {
   await seed(page, [aTrip(), aStage()]);
   await shareTrip(page, other);
   await page.goto('/trip/trip/stage/stage');
   await expect(shown(page, 'stage-editor-notes')).toBeVisible();
   const pushes: string[] = [];
-  page.on('request', (request) => request.method() === 'POST' && pushes.push(request.url()));
+  page.on(
+    'request',
+    (request) => request.method() === 'POST' && pushes.push(request.url())
+  );
 
-  await Promise.all([receive(page, 'Saved there'), saveStageNotes(other, 'Saved there')]);
+  await Promise.all([
+    receive(page, 'Saved there'),
+    saveStageNotes(other, 'Saved there'),
+  ]);
   await expect(shown(page, 'stage-editor-notes')).toHaveValue('Saved there');
-  await page.getByRole('button', { name: /^(Cancel|Close)$/ }).filter({ visible: true }).click();
+  await page
+    .getByRole('button', { name: /^(Cancel|Close)$/ })
+    .filter({ visible: true })
+    .click();
   await expect(shown(page, 'stage-editor-notes')).toHaveCount(0);
   await receive(page, '"changes":[]');
   expect(pushes).toEqual([]);
   await expect(shown(page, 'shell-newer-version')).toHaveCount(0);
 });
 
-test('a revoked member’s old code is not valid, and their copy can become their own', async ({ page, other }) => {
+test('a revoked member’s old code is not valid, and their copy can become their own', async ({
+  page,
+  other,
+}) => {
   await seed(page, [aTrip()]);
   const code = await shareTrip(page, other);
   await shown(other, 'trip-detail-menu').click();
@@ -108,8 +143,14 @@ test('a revoked member’s old code is not valid, and their copy can become thei
   await expect(shown(other, 'trip-detail-delete')).toBeVisible();
 });
 
-test('linked devices hold all trips and photos, and one that is unlinked is asked to rejoin', async ({ page, other }) => {
-  await seed(page, [aTrip({ coverPhotoId: 'photo' }), records.aPhoto({ ownerType: 'trip', ownerId: 'trip' })]);
+test('linked devices hold all trips and photos, and one that is unlinked is asked to rejoin', async ({
+  page,
+  other,
+}) => {
+  await seed(page, [
+    aTrip({ coverPhotoId: 'photo' }),
+    records.aPhoto({ ownerType: 'trip', ownerId: 'trip' }),
+  ]);
   await seed(other, [aTrip({ id: 'alps', title: 'Alps' })]);
   await page.goto('/settings');
   await shown(page, 'settings-sync-switch').click();
@@ -125,7 +166,9 @@ test('linked devices hold all trips and photos, and one that is unlinked is aske
   for (const device of [other, page]) {
     await device.goto('/trips');
     await expect(shown(device, 'trips-list-card')).toHaveCount(2);
-    await expect(shown(device, 'trips-list-card').locator('img[src^="blob:"]').first()).toBeVisible();
+    await expect(
+      shown(device, 'trips-list-card').locator('img[src^="blob:"]').first()
+    ).toBeVisible();
   }
 
   await page.goto('/settings/sync');

@@ -39,7 +39,9 @@ export async function receive(page: Page, text: string): Promise<void> {
     hasArrived ||= (await response.text().catch(() => '')).includes(text);
   });
   await expect(async () => {
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange'))
+    );
     expect(hasArrived).toBe(true);
   }).toPass({ timeout: 45_000 });
 }

@@ -55,10 +55,7 @@ export function useFieldText(): (version: Version, field: Field) => string {
       country: format.countryName,
       number: (value: number) => format.number(value, 6),
       choice: (code: string) =>
-        t(
-          labelKeys(field, code),
-          { defaultValue: code }
-        ),
+        t(labelKeys(field, code), { defaultValue: code }),
       extras: (extras: Extra[]) => extras.map(extra).join('\n'),
       facilities: (known: Record<string, boolean>) =>
         facilities

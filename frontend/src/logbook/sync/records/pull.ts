@@ -6,7 +6,7 @@ import { checked } from '../errors';
 import { beginReset, finishReset } from '../reset';
 import { ALL_TRIPS, homes, OWN_HOME, valueIn } from '../state';
 import { applyPulled } from './applyPulled';
-import { visitDueRows } from './dueRows';
+import { dueBuckets, dueRowsIn } from './dueRows';
 import type { Session } from './session';
 import { readIncoming } from './versions';
 
@@ -50,13 +50,11 @@ async function pullPage({
 /** A record that was acknowledged and that no pull returns has been lost by the server. */
 function resetIfSentRowsAreMissing({ parts: { logbook }, channel }: Session) {
   return logbook.store.transact(async (tx) => {
-    const allReturned = await visitDueRows(
-      tx,
-      logbook.store,
-      channel,
-      (_, { pending }) => pending?.stage !== 'sent'
-    );
-    if (!allReturned) await beginReset(tx, channel.home);
+    for (const bucket of dueBuckets(logbook.store, channel)) {
+      const rows = await dueRowsIn(tx, bucket);
+      if (rows.some(({ pending }) => pending?.stage === 'sent'))
+        return beginReset(tx, channel.home);
+    }
   });
 }
 

@@ -5,10 +5,12 @@ import {
   pushReplySchema,
 } from '@camper/domain/sync';
 
+import type { Bucket, Row } from '../../store/buckets';
+import type { Transaction } from '../../store/transaction';
 import { checked, hasCode } from '../errors';
 import { type StoredPush, storedPushes, valueIn } from '../state';
 import { applyPushResult } from './applyPushResult';
-import { visitDueRows } from './dueRows';
+import { dueBuckets, dueRowsIn } from './dueRows';
 import type { Session } from './session';
 
 const utf8 = new TextEncoder();
@@ -49,26 +51,49 @@ export async function repeatUnansweredPush(session: Session): Promise<void> {
   if (push && (push.tripId || !channel.tripId)) await send(session, push);
 }
 
+/** What one round of pushes has dealt with, so that it reads no bucket again and again. */
+interface Progress {
+  saves: Set<string>;
+  buckets: Set<string>;
+}
+
+async function nextChanges(
+  tx: Transaction,
+  buckets: Bucket<Row>[],
+  done: Progress
+) {
+  const changes: StoredPush['changes'] = [];
+  let bytes = 0;
+  for (const bucket of buckets.filter(({ key }) => !done.buckets.has(key))) {
+    for (const { record, pending } of await dueRowsIn(tx, bucket)) {
+      const save = `${record.id}/${record.rev}`;
+      if (pending?.stage === 'sent' || done.saves.has(save)) continue;
+      const change = {
+        entity: bucket.entity as Entity,
+        record,
+        baseRev: pending?.baseRev,
+      };
+      bytes += utf8.encode(JSON.stringify(change)).length;
+      const isFull =
+        bytes > BATCH_BYTES || changes.length === MAX_BATCH_CHANGES;
+      if (isFull && changes.length > 0) return changes;
+      done.saves.add(save);
+      changes.push(change);
+    }
+    done.buckets.add(bucket.key);
+  }
+  return changes;
+}
+
 function storeNextPush(
   { parts: { logbook }, channel }: Session,
-  tried: Set<string>
+  done: Progress
 ) {
   return logbook.store.transact(async (tx) => {
-    const changes: StoredPush['changes'] = [];
-    let bytes = 0;
-    await visitDueRows(
+    const changes = await nextChanges(
       tx,
-      logbook.store,
-      channel,
-      (entity, { record, pending }) => {
-        const save = `${record.id}/${record.rev}`;
-        if (pending?.stage === 'sent' || tried.has(save)) return true;
-        const change = { entity, record, baseRev: pending?.baseRev };
-        bytes += utf8.encode(JSON.stringify(change)).length;
-        if (changes.length > 0 && bytes > BATCH_BYTES) return false;
-        tried.add(save);
-        return changes.push(change) < MAX_BATCH_CHANGES;
-      }
+      dueBuckets(logbook.store, channel),
+      done
     );
     if (changes.length === 0) return undefined;
     const push = {
@@ -84,10 +109,10 @@ function storeNextPush(
 
 /** Sends each due save once, and tells whether there was any. */
 export async function pushDueRows(session: Session): Promise<boolean> {
-  const tried = new Set<string>();
+  const done: Progress = { saves: new Set(), buckets: new Set() };
   for (;;) {
-    const push = await storeNextPush(session, tried);
-    if (!push) return tried.size > 0;
+    const push = await storeNextPush(session, done);
+    if (!push) return done.saves.size > 0;
     await send(session, push);
   }
 }

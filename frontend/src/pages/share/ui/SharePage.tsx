@@ -43,7 +43,9 @@ function TripShare({
     gcTime: 0,
   });
   const screen = {
-    header: <PageHeader title={t('title')} />,
+    header: (
+      <PageHeader title={access === 'owner' ? t('title') : t('joinedTitle')} />
+    ),
     tripTitle: title,
   };
   const members = {
