@@ -43,7 +43,11 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, `./locales/${language}.json`])
   ),
-  extra: { serverUrl, tileUrl: process.env.TILE_URL },
+  extra: {
+    serverUrl,
+    tileUrl: process.env.TILE_URL,
+    tileCredit: process.env.TILE_CREDIT,
+  },
   web: { output: 'single', favicon: './assets/favicon.png' },
   ios: {
     bundleIdentifier: APP_ID,

@@ -6,6 +6,7 @@ import { FRONTEND, ROOT, runExpo } from './expo.ts';
 
 export const WEB_BUILD = join(FRONTEND, 'dist', 'web');
 const FINGERPRINT_FILE = `${WEB_BUILD}.fingerprint`;
+const BUILD_SETTINGS = ['EXPO_PUBLIC_BACKEND_URL', 'TILE_URL', 'TILE_CREDIT'];
 
 function fingerprintOfSources(): string {
   const sources = globSync(
@@ -17,7 +18,9 @@ function fingerprintOfSources(): string {
     ],
     { cwd: ROOT, exclude: ['**/*.test.*'] }
   );
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(
+    JSON.stringify(BUILD_SETTINGS.map((name) => process.env[name]))
+  );
   for (const source of sources.sort()) {
     hash.update(source).update(readFileSync(join(ROOT, source)));
   }

@@ -40,7 +40,7 @@ export type StackParams = {
   AccommodationImport: undefined;
   Tracking: { tripId?: string } | undefined;
   GpxImport: { tripId?: string } | undefined;
-  Share: { tripId: string };
+  Share: { tripId: string; intent?: 'leave' };
   JoinTrip: undefined;
   DeviceSync: undefined;
   OtherVersions: undefined;
