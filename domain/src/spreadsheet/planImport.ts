@@ -25,6 +25,8 @@ export interface PlanOptions extends TripSources {
 export interface PlannedAccommodation {
   row: number;
   tripTitle: string;
+  isNewTrip: boolean;
+  keptInNotes: Entry['keptInNotes'];
   accommodation: Unsaved<Accommodation>;
   expenses: Unsaved<Expense>[];
 }
@@ -70,6 +72,7 @@ export function* planImport(
     pastCount: 0,
   };
 
+  const knownIds = new Set(options.trips.map(({ id }) => id));
   const seen = new Map<string, AccommodationFields[]>();
   const twinsOf = (fields: AccommodationFields) => {
     const identity = identityOf(fields);
@@ -110,7 +113,14 @@ export function* planImport(
     const expenses = (closing && isPaid ? [...made, closing] : made).map(
       (expense) => ({ ...expense, id: newId() })
     );
-    plan.planned.push({ row, tripTitle, accommodation, expenses });
+    plan.planned.push({
+      row,
+      tripTitle,
+      isNewTrip: !knownIds.has(tripId),
+      keptInNotes: entry.keptInNotes,
+      accommodation,
+      expenses,
+    });
   }
 
   const inOrder = carryTitlesDown(entries).sort((a, b) =>

@@ -22,6 +22,10 @@ test.each([
   ],
   [{ GPS: `48°30'N 11°15'E` }, { lat: 48.5, lon: 11.25 }],
   [{ Straße: 'Seeweg 1', Ort: 'Plön' }, { address: 'Seeweg 1, Plön' }],
+  [
+    { Website: 'javascript:alert(1)' },
+    { notes: 'Website: javascript:alert(1)' },
+  ],
   [{ Reference: '="007315"' }, { bookingRef: '007315' }],
   [{ Name: "'t Zand" }, { name: "'t Zand" }],
   [{ Name: 'Cafe\u0301\u00a0du\nPort' }, { name: 'Café du Port' }],

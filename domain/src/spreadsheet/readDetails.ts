@@ -1,3 +1,4 @@
+import { mailLink, webLink } from '../accommodations/index.ts';
 import { isOnEarth, readCoordinates } from '../geo/index.ts';
 import { readDecimal } from '../money/index.ts';
 import {
@@ -30,6 +31,12 @@ export const textColumns = [
   'bookedThrough',
   'bookingLink',
 ] as const;
+
+const links: Partial<Record<Column, (text: string) => string | undefined>> = {
+  email: mailLink,
+  website: webLink,
+  bookingLink: webLink,
+};
 
 export interface DetailSources {
   readDay: DayReader;
@@ -77,7 +84,13 @@ export function readDetails(
 
   fields.checkInTime = readDate(cells.checkIn ?? '').time;
   fields.checkOutTime = readDate(cells.checkOut ?? '').time;
-  for (const column of textColumns) take(column, readText);
+  for (const column of textColumns) {
+    take(column, (cell) => {
+      const text = readText(cell);
+      const toLink = links[column];
+      return !toLink || toLink(text) ? text : undefined;
+    });
+  }
   take('kind', readKind);
   take('bookingStatus', readStatus);
   take('checkInTime', readTime);

@@ -38,7 +38,7 @@ export interface SheetReading {
   skipped: SkippedRow[];
   /** Answered ones too. A row that waits for an answer is in none of the lists. */
   questions: Question[];
-  missingColumns: Column[];
+  missingColumns: ReturnType<typeof missingColumns>;
 }
 
 const paymentColumns: Column[] = ['paid', 'amountPaid', 'otherPayments'];

@@ -7,3 +7,4 @@ export { AccommodationRow } from './ui/AccommodationRow';
 export { BillLines } from './ui/BillLines';
 export { Rating } from './ui/Rating';
 export { useContactActions } from './model/useContactActions';
+export { AccommodationLines } from './ui/AccommodationLines';

@@ -1,0 +1,1 @@
+export { useSpreadsheetExport } from './model/useSpreadsheetExport';
