@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { willPickFile } from '@testing/files';
 import { anAccommodation, aTrip } from '@testing/records';
 import { goTo, renderApp } from '@testing/renderApp';
@@ -55,7 +55,7 @@ test('a locked trip is neither matched nor searched for duplicates', async () =>
   expect(screen.queryByText(/Skipped/)).toBeNull();
   await confirm();
   await screen.findByText('2 accommodations imported');
-  await logbook.unlock('trip');
+  await act(() => logbook.unlock('trip'));
   expect(await logbook.read.tripRecords('accommodation', 'trip')).toHaveLength(
     1
   );
