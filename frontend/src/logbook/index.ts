@@ -18,6 +18,7 @@ export {
   useVehicles,
 } from './read/hooks';
 export {
+  hasAccommodations,
   isOpenTrip,
   type LockedTrip,
   type OpenTrip,

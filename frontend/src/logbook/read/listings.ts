@@ -32,6 +32,9 @@ export type TripListing = LockedTrip | OpenTrip;
 export const isOpenTrip = (listing: TripListing): listing is OpenTrip =>
   !listing.locked;
 
+export const hasAccommodations = ({ summary }: OpenTrip) =>
+  summary.accommodationCount > 0;
+
 // A listing keeps its identity while nothing in it changes, so its card need not render again.
 const listings = new WeakMap<IndexRow, TripListing>();
 

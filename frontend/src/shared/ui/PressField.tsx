@@ -18,6 +18,8 @@ export interface PressFieldProps extends FieldProps {
   icon?: IconName;
   /** A badge after the value. */
   trailing?: ReactNode;
+  /** What a screen reader says in place of the value, so that it can include the badge. */
+  spokenValue?: string;
   /** Adds a clear button while there is a value. */
   onClear?: () => void;
   disabled?: boolean;
@@ -37,7 +39,7 @@ export function PressField({ ref, ...props }: PressFieldProps) {
           {...control}
           aria-label={t('fieldValue', {
             label: frame.label,
-            value: value || placeholder,
+            value: rest.spokenValue ?? (value || placeholder),
           })}
           ref={ref}
           disabled={rest.disabled}
