@@ -36,8 +36,8 @@ test('acceptance 7: a holiday rental from the 1st to the 4th at 50 EUR shows 3 n
 
   await page.getByRole('tab', { name: 'Accommodations' }).click();
   await expect(page.getByText('Fjord Camp')).toBeVisible();
-  await page.getByText('Holiday rental', { exact: true }).click();
-  await expect(page.getByRole('button', { name: /Casa Rosa/ })).toContainText(
+  await shown(page, 'accommodation-list-kind-holiday_rental').click();
+  await expect(shown(page, 'accommodation-list-row')).toContainText(
     /3\snights.*€150\.00/
   );
   await expect(page.getByText('Fjord Camp')).toBeHidden();

@@ -1,17 +1,18 @@
 import { addDays, localDay } from '@camper/domain/days';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { logbook } from '@/logbook';
 import { editor, stored } from '@testing/accommodationEditor';
 import { pick } from '@testing/pickers';
 import { anAccommodation, aTrip } from '@testing/records';
-import { goTo, restartApp } from '@testing/renderApp';
+import { goTo, openTab, restartApp } from '@testing/renderApp';
+import { press } from '@testing/user';
 
 const day = (offset) => addDays(localDay(new Date()), offset);
 const june = aTrip({ startDate: '2025-06-01', endDate: '2025-06-30' });
 const running = aTrip({ startDate: day(-3), endDate: day(10) });
 
-test('acceptance 7: a holiday rental from the 1st to the 4th at 50 EUR shows 3 nights and 150 EUR', async () => {
+test('acceptance 7: a holiday rental from the 1st to the 4th at 50 EUR shows 3 nights and 150 EUR, and its filter lists it', async () => {
   await editor.open([june, anAccommodation()]);
   await editor.press('kind-holiday_rental');
   await editor.fill({ name: 'Casa Rosa', price: '50' });
@@ -19,12 +20,13 @@ test('acceptance 7: a holiday rental from the 1st to the 4th at 50 EUR shows 3 n
   expect(await editor.find('nights')).toHaveTextContent('3 nights');
   expect(await editor.find('total')).toHaveTextContent('€150.00');
   await editor.save();
-  expect(await stored('accommodation')).toContainEqual(
-    expect.objectContaining({
-      kind: 'holiday_rental',
-      price: 50,
-      checkOut: '2025-06-04',
-    })
+
+  await openTab('Accommodations');
+  await screen.findByText('Fjord Camp');
+  await press('accommodation-list-kind-holiday_rental');
+  await waitFor(() => expect(screen.queryByText('Fjord Camp')).toBeNull());
+  expect(screen.getByTestId('accommodation-list-row')).toHaveTextContent(
+    /Casa Rosa.*3\snights.*€150\.00/
   );
 });
 

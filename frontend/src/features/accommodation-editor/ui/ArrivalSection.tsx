@@ -3,16 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { FormTime } from '@/shared/form';
 import { useFormat } from '@/shared/i18n';
 
-import {
-  type FormProps,
-  HALF,
-  idOf,
-  Input,
-  Pair,
-  Section,
-  summaryOf,
-  useEditorText,
-} from './parts';
+import { Input } from './Input';
+import { HALF, Pair } from './Pair';
+import { type FormProps, idOf, useEditorText } from './parts';
+import { Section, summaryOf } from './Section';
 
 const usualTimes = { checkInTime: '15:00', checkOutTime: '11:00' };
 const times = ['checkInTime', 'checkOutTime'] as const;

@@ -4,15 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { FormChips, FormDay } from '@/shared/form';
 
 import { refundable, type Stored } from '../model/formSchema';
-import {
-  type FormProps,
-  WIDE_HALF,
-  idOf,
-  Input,
-  Pair,
-  Section,
-  useEditorText,
-} from './parts';
+import { Input } from './Input';
+import { WIDE_HALF, Pair } from './Pair';
+import { type FormProps, idOf, useEditorText } from './parts';
+import { Section } from './Section';
 import { RefundField } from './RefundField';
 
 const deadlines = ['freeCancellationUntil', 'balanceDueOn'] as const;

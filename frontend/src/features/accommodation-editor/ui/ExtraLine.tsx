@@ -8,15 +8,9 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 
 import type { ExtraValues } from '../model/values';
-import {
-  type FormProps,
-  HALF,
-  idOf,
-  Input,
-  Pair,
-  useEditorText,
-  WIDE_HALF,
-} from './parts';
+import { Input } from './Input';
+import { HALF, Pair, WIDE_HALF } from './Pair';
+import { type FormProps, idOf, useEditorText } from './parts';
 
 interface ExtraLineProps extends FormProps {
   index: number;

@@ -18,14 +18,9 @@ import { Tile } from '@/shared/ui/Tile';
 import { usePriced } from '../model/usePriced';
 import { toExtraValues } from '../model/values';
 import { ExtraLine } from './ExtraLine';
-import {
-  type FormProps,
-  idOf,
-  Input,
-  Section,
-  summaryOf,
-  useEditorText,
-} from './parts';
+import { Input } from './Input';
+import { type FormProps, idOf, useEditorText } from './parts';
+import { Section, summaryOf } from './Section';
 
 const usualBasis: Record<ExtraKind, ExtraBasis> = {
   tourist_tax: 'per_person_night',

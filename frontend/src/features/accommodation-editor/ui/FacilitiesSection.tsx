@@ -6,7 +6,8 @@ import { facilityIcons } from '@/entities/accommodation';
 import { Fold } from '@/shared/ui/Fold';
 import { Text } from '@/shared/ui/Text';
 
-import { type FormProps, idOf, summaryOf, useEditorText } from './parts';
+import { type FormProps, idOf, useEditorText } from './parts';
+import { summaryOf } from './Section';
 import { YesOrNo } from './YesOrNo';
 
 export function FacilitiesSection({ form: { control } }: FormProps) {

@@ -7,14 +7,9 @@ import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { Notice } from '@/shared/ui/Notice';
 
 import { NEW_TRIP } from '../model/values';
-import {
-  type FormProps,
-  idOf,
-  Input,
-  Pair,
-  useEditorText,
-  WIDE_HALF,
-} from './parts';
+import { Input } from './Input';
+import { Pair, WIDE_HALF } from './Pair';
+import { type FormProps, idOf, useEditorText } from './parts';
 
 const TRIPS_WITHOUT_SEARCH = 10;
 

@@ -8,14 +8,9 @@ import { useFormat } from '@/shared/i18n';
 import { PositionField } from '@/shared/map';
 
 import type { AccommodationValues } from '../model/values';
-import {
-  type FormProps,
-  idOf,
-  Input,
-  Section,
-  summaryOf,
-  useEditorText,
-} from './parts';
+import { Input } from './Input';
+import { type FormProps, idOf, useEditorText } from './parts';
+import { Section, summaryOf } from './Section';
 
 interface PlaceSectionProps extends FormProps {
   near?: Position;

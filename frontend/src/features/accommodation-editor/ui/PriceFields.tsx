@@ -13,14 +13,9 @@ import { TextField } from '@/shared/ui/TextField';
 import { paymentDay } from '../model/changes';
 import { usePriced } from '../model/usePriced';
 import type { AccommodationValues, PriceMode } from '../model/values';
-import {
-  type FormProps,
-  HALF,
-  idOf,
-  Input,
-  Pair,
-  useEditorText,
-} from './parts';
+import { Input } from './Input';
+import { HALF, Pair } from './Pair';
+import { type FormProps, idOf, useEditorText } from './parts';
 
 interface PriceFieldsProps extends FormProps {
   payments: readonly Expense[];

@@ -4,14 +4,9 @@ import { View } from 'react-native';
 import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
 
-import {
-  type FormProps,
-  idOf,
-  Input,
-  Section,
-  summaryOf,
-  useEditorText,
-} from './parts';
+import { Input } from './Input';
+import { type FormProps, idOf, useEditorText } from './parts';
+import { Section, summaryOf } from './Section';
 import { YesOrNo } from './YesOrNo';
 
 const STARS = [1, 2, 3, 4, 5];
