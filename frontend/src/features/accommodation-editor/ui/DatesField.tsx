@@ -58,6 +58,7 @@ export function DatesField({
         label={t('dates.label')}
         icon="calendar-blank-outline"
         value={days}
+        spokenValue={`${days} ${nights}`}
         trailing={
           <Badge tone="selected" label={nights} testID={idOf('nights')} />
         }
