@@ -1,6 +1,7 @@
 import { settle } from './memoryStorage';
 import { openLogbook } from './openLogbook';
 
+export * from './grownLogbook';
 export * from './records';
 export * from './sampleLogbook';
 
