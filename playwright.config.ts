@@ -11,7 +11,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: launchOptions(),
+    launchOptions,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

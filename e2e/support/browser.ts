@@ -6,10 +6,10 @@ export const PHONE = {
   timezoneId: 'Europe/Berlin',
 };
 
-export const launchOptions = () => ({
+export const launchOptions = {
   executablePath: findChromium(),
   // No test can reach a tile server, or any other host.
   args: [
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
   ],
-});
+};

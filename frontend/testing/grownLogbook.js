@@ -5,14 +5,30 @@ import { runAtOnce } from '@camper/domain/slices';
 
 import { windingRoad } from '../../domain/testing/gpxFiles.ts';
 import { put } from '../src/logbook/store/changes';
-import { anAccommodation, anExpense, aPhoto, aStage, aTrip, aVehicle } from './records';
+import {
+  anAccommodation,
+  anExpense,
+  aPhoto,
+  aStage,
+  aTrip,
+  aVehicle,
+} from './records';
 
 const NIGHTS = 15;
 const DAYS_BETWEEN_STARTS = 18;
-const NAMES = ['Möwenküste', 'Les Châtaigniers', 'Ёлочка', 'Fjord View', 'Müritzblick', 'Île Verte', 'Lago Azzurro'];
+const NAMES = [
+  'Möwenküste',
+  'Les Châtaigniers',
+  'Ёлочка',
+  'Fjord View',
+  'Müritzblick',
+  'Île Verte',
+  'Lago Azzurro',
+];
 const COUNTRIES = ['DE', 'FR', 'NO', 'IT', 'CH'];
 
-const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+const times = (count, make) =>
+  Array.from({ length: count }, (_, index) => make(index));
 const oneOf = (values, index) => values[index % values.length];
 /** Ids as long as real ones, since their length counts in every stored value. */
 const idOf = (...parts) => parts.join('-').padEnd(36, '_');
@@ -31,11 +47,22 @@ function accommodationsOf(tripId, trip, start) {
       lon: ((number * 91) % 2500) / 100,
       country: oneOf(COUNTRIES, trip),
       address: `Seestraße ${night + 1}, ${oneOf(NAMES, trip)}`,
-      notes: 'Level pitch near the water, quiet after ten. Fresh rolls from the kiosk in the morning.',
+      notes:
+        'Level pitch near the water, quiet after ten. Fresh rolls from the kiosk in the morning.',
       bookingStatus: night % 3 ? 'none' : 'confirmed',
       bookingRef: night % 3 ? undefined : `R-${100_000 + number}`,
       price: 12 + (number % 30),
-      extras: night % 2 ? undefined : [{ kind: 'tourist_tax', basis: 'per_person_night', amount: 1.5, people: 2 }],
+      extras:
+        night % 2
+          ? undefined
+          : [
+              {
+                kind: 'tourist_tax',
+                basis: 'per_person_night',
+                amount: 1.5,
+                people: 2,
+              },
+            ],
       rating: 1 + (number % 5),
       facilities: { electricity: true, dogs: night % 2 === 0 },
       coverPhotoId: idOf('photo', trip, night),
@@ -44,9 +71,19 @@ function accommodationsOf(tripId, trip, start) {
 }
 
 function routeOf(tripId, trip, start, points) {
-  const road = windingRoad(points).map((point, second) => ({ ...point, time: utcMidnight(start) + second * 1000 }));
-  const { track, chunks } = trackRecords(runAtOnce(packTrack(road)), { id: idOf('track', trip), tripId, source: 'recorded' });
-  return [put('track', track), ...chunks.map((chunk) => put('trackchunk', chunk))];
+  const road = windingRoad(points).map((point, second) => ({
+    ...point,
+    time: utcMidnight(start) + second * 1000,
+  }));
+  const { track, chunks } = trackRecords(runAtOnce(packTrack(road)), {
+    id: idOf('track', trip),
+    tripId,
+    source: 'recorded',
+  });
+  return [
+    put('track', track),
+    ...chunks.map((chunk) => put('trackchunk', chunk)),
+  ];
 }
 
 export const grownTripId = (trip) => idOf('trip', trip);
@@ -62,7 +99,13 @@ export function grownLogbook(trips, pointsOf = () => 0) {
     const start = addDays(today, -12 - trip * DAYS_BETWEEN_STARTS);
     const ownerOf = (index) => idOf('accommodation', trip, index % NIGHTS);
     return [
-      aTrip({ id: tripId, title: `${oneOf(NAMES, trip)} ${trip}`, startDate: start, endDate: addDays(start, NIGHTS), vehicleId: 'vehicle' }),
+      aTrip({
+        id: tripId,
+        title: `${oneOf(NAMES, trip)} ${trip}`,
+        startDate: start,
+        endDate: addDays(start, NIGHTS),
+        vehicleId: 'vehicle',
+      }),
       ...accommodationsOf(tripId, trip, start),
       ...times(50, (index) =>
         anExpense({
@@ -74,9 +117,28 @@ export function grownLogbook(trips, pointsOf = () => 0) {
           amount: 10 + index,
         })
       ),
-      ...times(30, (order) => aPhoto({ id: idOf('photo', trip, order), tripId, ownerId: ownerOf(order), order, width: 2304, height: 1728 })),
-      ...times(5, (order) => aStage({ id: idOf('stage', trip, order), tripId, date: addDays(start, order * 3), distanceKm: 180, order })),
-      ...(pointsOf(trip) > 0 ? routeOf(tripId, trip, start, pointsOf(trip)) : []),
+      ...times(30, (order) =>
+        aPhoto({
+          id: idOf('photo', trip, order),
+          tripId,
+          ownerId: ownerOf(order),
+          order,
+          width: 2304,
+          height: 1728,
+        })
+      ),
+      ...times(5, (order) =>
+        aStage({
+          id: idOf('stage', trip, order),
+          tripId,
+          date: addDays(start, order * 3),
+          distanceKm: 180,
+          order,
+        })
+      ),
+      ...(pointsOf(trip) > 0
+        ? routeOf(tripId, trip, start, pointsOf(trip))
+        : []),
     ];
   });
   return [aVehicle(), ...content.flat()];
