@@ -13,6 +13,22 @@ import { temporaryFile } from '../import/temporaryFile';
 import { DarkScreen } from './DarkScreen';
 import { useCameraAccess } from './useCameraAccess';
 
+const WARM_UP = { tries: 20, pauseMs: 100 };
+
+/** A browser reports the camera as ready a moment before its first frame arrives. */
+async function takePicture(camera: CameraView) {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await camera.takePictureAsync();
+    } catch (error) {
+      const { code } = error as { code?: string };
+      if (code !== 'ERR_CAMERA_NOT_READY' || tries === WARM_UP.tries)
+        throw error;
+      await new Promise((resolve) => setTimeout(resolve, WARM_UP.pauseMs));
+    }
+  }
+}
+
 interface CameraScreenProps {
   onTaken: (image: PickedImage) => void;
   onClose: () => void;
@@ -30,7 +46,7 @@ export function CameraScreen({ onTaken, onClose }: CameraScreenProps) {
   async function shoot() {
     setCanShoot(false);
     try {
-      const { uri } = await camera.current!.takePictureAsync();
+      const { uri } = await takePicture(camera.current!);
       const takenAt = new Date().toISOString();
       onTaken({ ...temporaryFile(uri), name: t('camera.title'), takenAt });
     } catch {
