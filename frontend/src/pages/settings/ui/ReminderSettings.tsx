@@ -1,3 +1,5 @@
+import { ReminderSwitch, useReminderSetting } from '@/features/reminders';
+
 export function ReminderSettings() {
-  return null;
+  return <ReminderSwitch {...useReminderSetting()} />;
 }

@@ -1,0 +1,2 @@
+export { categoryIcons } from './model/categoryIcons';
+export { ExpenseRow } from './ui/ExpenseRow';

@@ -1,0 +1,2 @@
+export { deletionOf } from './model/deletion';
+export { AccommodationDetailScreen } from './ui/AccommodationDetailScreen';
