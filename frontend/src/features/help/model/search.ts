@@ -33,7 +33,7 @@ interface Page {
   lines: string[];
 }
 
-export const MAX_QUERY_LENGTH = 120;
+const MAX_QUERY_LENGTH = 120;
 const MAX_HITS = 12;
 const PAGES_PER_TASK = 8;
 /** A hit that scores less than this share of the best one is noise. */

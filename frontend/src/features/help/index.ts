@@ -1,0 +1,7 @@
+export type { Article } from './model/article';
+export { glossaryIn } from './model/glossary';
+export { articleIn, articlesIn } from './model/library';
+export { useHelpSearch } from './model/useHelpSearch';
+export { HelpArticleScreen } from './ui/HelpArticleScreen';
+export { HelpCentreScreen } from './ui/HelpCentreScreen';
+export { HelpGlossaryScreen } from './ui/HelpGlossaryScreen';
