@@ -29,7 +29,12 @@ function BlockView({ block, ...links }: BlockViewProps) {
   switch (block.kind) {
     case 'heading':
       return (
-        <RichText spans={block.spans} variant="heading" heading={2} className="mt-3" />
+        <RichText
+          spans={block.spans}
+          variant="heading"
+          heading={2}
+          className="mt-3"
+        />
       );
     case 'paragraph':
       return <RichText spans={block.spans} {...links} />;
@@ -37,15 +42,28 @@ function BlockView({ block, ...links }: BlockViewProps) {
       return (
         <View className="flex-row gap-3 rounded-control bg-tile p-3">
           <Icon name="lightbulb-on-outline" size={20} tone="secondary" />
-          <RichText spans={block.spans} variant="detail" className="flex-1" {...links} />
+          <RichText
+            spans={block.spans}
+            variant="detail"
+            className="flex-1"
+            {...links}
+          />
         </View>
       );
     default:
       return (
         <View role="list" className="gap-3">
           {block.items.map((spans, index) => (
-            <View key={index} role="listitem" className="flex-row items-start gap-3">
-              {block.kind === 'steps' ? <StepNumber step={index + 1} /> : <Bullet />}
+            <View
+              key={index}
+              role="listitem"
+              className="flex-row items-start gap-3"
+            >
+              {block.kind === 'steps' ? (
+                <StepNumber step={index + 1} />
+              ) : (
+                <Bullet />
+              )}
               <RichText spans={spans} className="flex-1 pt-px" {...links} />
             </View>
           ))}
@@ -65,5 +83,7 @@ function StepNumber({ step }: { step: number }) {
 }
 
 function Bullet() {
-  return <View className="mx-[9px] mt-[9px] h-1.5 w-1.5 rounded-full bg-accent" />;
+  return (
+    <View className="mx-[9px] mt-[9px] h-1.5 w-1.5 rounded-full bg-accent" />
+  );
 }

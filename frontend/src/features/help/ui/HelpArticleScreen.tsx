@@ -23,7 +23,11 @@ interface HelpArticleScreenProps {
 }
 
 export function HelpArticleScreen({
-  article, onOpenScreen, onOpenArticle, onOpenCentre, onBack,
+  article,
+  onOpenScreen,
+  onOpenArticle,
+  onOpenCentre,
+  onBack,
 }: HelpArticleScreenProps) {
   const { t } = useTranslation(['help', 'common']);
   const header = (
@@ -59,7 +63,11 @@ export function HelpArticleScreen({
       header={header}
       testID="help-article-screen"
       footer={
-        <Button label={article.action} onPress={() => onOpenScreen(article)} testID="help-article-action" />
+        <Button
+          label={article.action}
+          onPress={() => onOpenScreen(article)}
+          testID="help-article-action"
+        />
       }
     >
       <View className="gap-1">
@@ -75,11 +83,21 @@ export function HelpArticleScreen({
         <View className="border-t border-divider pt-3">
           <SectionTitle title={t('commonQuestions')} />
           {article.questions.map((question) => (
-            <QuestionFold key={question.id} question={question} onOpenArticle={onOpenArticle} linksToArticle={false} />
+            <QuestionFold
+              key={question.id}
+              question={question}
+              onOpenArticle={onOpenArticle}
+              linksToArticle={false}
+            />
           ))}
         </View>
       )}
-      <Button variant="link" label={t('allHelp')} onPress={onOpenCentre} testID="help-article-centre" />
+      <Button
+        variant="link"
+        label={t('allHelp')}
+        onPress={onOpenCentre}
+        testID="help-article-centre"
+      />
     </ScreenFrame>
   );
 }

@@ -23,7 +23,14 @@ interface HelpCentreScreenProps {
 }
 
 export function HelpCentreScreen({
-  articles, query, hits, helpButton, onQueryChange, onOpenArticle, onOpenGlossary, onBack,
+  articles,
+  query,
+  hits,
+  helpButton,
+  onQueryChange,
+  onOpenArticle,
+  onOpenGlossary,
+  onBack,
 }: HelpCentreScreenProps) {
   const { t } = useTranslation(['help', 'common']);
   return (
@@ -32,7 +39,11 @@ export function HelpCentreScreen({
       testID="help-centre-screen"
       header={
         <>
-          <Header title={t('common:help')} onBack={onBack} actions={helpButton} />
+          <Header
+            title={t('common:help')}
+            onBack={onBack}
+            actions={helpButton}
+          />
           <View className="px-4 pb-3">
             <SearchField
               value={query}
@@ -45,9 +56,17 @@ export function HelpCentreScreen({
       }
     >
       {query.trim() === '' ? (
-        <HelpContents articles={articles} onOpenArticle={onOpenArticle} onOpenGlossary={onOpenGlossary} />
+        <HelpContents
+          articles={articles}
+          onOpenArticle={onOpenArticle}
+          onOpenGlossary={onOpenGlossary}
+        />
       ) : (
-        <SearchResults hits={hits} onOpenArticle={onOpenArticle} onClear={() => onQueryChange('')} />
+        <SearchResults
+          hits={hits}
+          onOpenArticle={onOpenArticle}
+          onClear={() => onQueryChange('')}
+        />
       )}
     </ScreenFrame>
   );

@@ -33,15 +33,24 @@ const topicIcons: Record<Topic, IconName> = {
   app: 'cellphone-cog',
 };
 
-export function HelpContents({ articles, onOpenArticle, onOpenGlossary }: HelpContentsProps) {
+export function HelpContents({
+  articles,
+  onOpenArticle,
+  onOpenGlossary,
+}: HelpContentsProps) {
   const { t } = useTranslation('help');
   const [section, setSection] = useState<(typeof sections)[number]>('guides');
   const [introduction, ...guides] = articles;
   const isGuides = section === 'guides';
-  const listed = isGuides ? guides : articles.filter(({ questions }) => questions.length > 0);
+  const listed = isGuides
+    ? guides
+    : articles.filter(({ questions }) => questions.length > 0);
   return (
     <>
-      <Card onPress={() => onOpenArticle(introduction.id)} testID="help-centre-introduction">
+      <Card
+        onPress={() => onOpenArticle(introduction.id)}
+        testID="help-centre-introduction"
+      >
         <Row
           leading={<IconTile icon="rv-truck" size={44} />}
           title={introduction.title}
@@ -58,7 +67,10 @@ export function HelpContents({ articles, onOpenArticle, onOpenGlossary }: HelpCo
       <SegmentedControl
         kind="tabs"
         label={t('sections.label')}
-        options={sections.map((value) => ({ value, label: t(`sections.${value}`) }))}
+        options={sections.map((value) => ({
+          value,
+          label: t(`sections.${value}`),
+        }))}
         value={section}
         onChange={setSection}
         testID="help-centre-section"
@@ -86,7 +98,11 @@ export function HelpContents({ articles, onOpenArticle, onOpenGlossary }: HelpCo
             : ofTopic
                 .flatMap(({ questions }) => questions)
                 .map((question) => (
-                  <QuestionFold key={question.id} question={question} onOpenArticle={onOpenArticle} />
+                  <QuestionFold
+                    key={question.id}
+                    question={question}
+                    onOpenArticle={onOpenArticle}
+                  />
                 ))}
         </View>
       ))}

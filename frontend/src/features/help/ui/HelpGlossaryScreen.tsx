@@ -21,7 +21,11 @@ interface HelpGlossaryScreenProps {
 
 const kinds = ['phrase', 'term'] as const;
 
-export function HelpGlossaryScreen({ entries, helpButton, onBack }: HelpGlossaryScreenProps) {
+export function HelpGlossaryScreen({
+  entries,
+  helpButton,
+  onBack,
+}: HelpGlossaryScreenProps) {
   const { t } = useTranslation('help');
   const { compare } = useFormat();
   const [kind, setKind] = useState<GlossaryEntry['kind']>('phrase');
@@ -33,12 +37,21 @@ export function HelpGlossaryScreen({ entries, helpButton, onBack }: HelpGlossary
     <ScreenFrame
       scroll
       testID="help-glossary-screen"
-      header={<Header title={t('glossary.title')} onBack={onBack} actions={helpButton} />}
+      header={
+        <Header
+          title={t('glossary.title')}
+          onBack={onBack}
+          actions={helpButton}
+        />
+      }
     >
       <SegmentedControl
         kind="tabs"
         label={t('glossary.title')}
-        options={kinds.map((value) => ({ value, label: t(`glossary.kind.${value}`) }))}
+        options={kinds.map((value) => ({
+          value,
+          label: t(`glossary.kind.${value}`),
+        }))}
         value={kind}
         onChange={setKind}
         testID="help-glossary-kind"

@@ -48,7 +48,12 @@ export function HitRow({ hit, onOpenArticle, onShowLarge }: HitRowProps) {
           </Text>
           <RichText spans={hit.title} bold />
           {!isOpen && (
-            <RichText spans={hit.excerpt} variant="note" tone="secondary" numberOfLines={2} />
+            <RichText
+              spans={hit.excerpt}
+              variant="note"
+              tone="secondary"
+              numberOfLines={2}
+            />
           )}
         </View>
         <Icon name={isOpen ? 'chevron-up' : icons[hit.kind]} tone="secondary" />

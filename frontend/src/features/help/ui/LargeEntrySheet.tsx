@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { type Language, languageCodes, languages, useFormat } from '@/shared/i18n';
+import {
+  type Language,
+  languageCodes,
+  languages,
+  useFormat,
+} from '@/shared/i18n';
 import { sizes } from '@/shared/theme';
 import { fittingFontSize } from '@/shared/ui/fitText';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
@@ -17,7 +22,10 @@ interface LargeEntrySheetProps {
 }
 
 const LARGEST_SIZE = 44;
-const options = languages.map(({ code, name }) => ({ value: code, label: name }));
+const options = languages.map(({ code, name }) => ({
+  value: code,
+  label: name,
+}));
 
 /** A phrase or term in the other person's language, to hold across a desk. */
 export function LargeEntrySheet({ entry, onClose }: LargeEntrySheetProps) {
@@ -64,7 +72,11 @@ export function LargeEntrySheet({ entry, onClose }: LargeEntrySheetProps) {
           {text}
         </Text>
         <View className="gap-1">
-          {language !== own && <Text tone="secondary" bold>{entry.text}</Text>}
+          {language !== own && (
+            <Text tone="secondary" bold>
+              {entry.text}
+            </Text>
+          )}
           {entry.meaning ? <Text tone="secondary">{entry.meaning}</Text> : null}
         </View>
       </View>

@@ -13,7 +13,11 @@ interface AnswerProps {
   linksToArticle?: boolean;
 }
 
-export function Answer({ question, onOpenArticle, linksToArticle = true }: AnswerProps) {
+export function Answer({
+  question,
+  onOpenArticle,
+  linksToArticle = true,
+}: AnswerProps) {
   const { t } = useTranslation('help');
   return (
     <>

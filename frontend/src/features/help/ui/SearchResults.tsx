@@ -17,7 +17,11 @@ interface SearchResultsProps {
   onClear: () => void;
 }
 
-export function SearchResults({ hits, onOpenArticle, onClear }: SearchResultsProps) {
+export function SearchResults({
+  hits,
+  onOpenArticle,
+  onClear,
+}: SearchResultsProps) {
   const { t } = useTranslation('help');
   const [shown, setShown] = useState<GlossaryEntry>();
   if (!hits) return <StateView kind="loading" />;
@@ -38,7 +42,12 @@ export function SearchResults({ hits, onOpenArticle, onClear }: SearchResultsPro
         {t('search.count', { count: hits.length })}
       </Text>
       {hits.map((hit) => (
-        <HitRow key={hit.id} hit={hit} onOpenArticle={onOpenArticle} onShowLarge={setShown} />
+        <HitRow
+          key={hit.id}
+          hit={hit}
+          onOpenArticle={onOpenArticle}
+          onShowLarge={setShown}
+        />
       ))}
       <LargeEntrySheet entry={shown} onClose={() => setShown(undefined)} />
     </View>
