@@ -1,4 +1,4 @@
-export type { Article } from './model/article';
+export { helpNavigation } from './model/helpNavigation';
 export { glossaryIn } from './model/glossary';
 export { articleIn, articlesIn } from './model/library';
 export { useHelpSearch } from './model/useHelpSearch';

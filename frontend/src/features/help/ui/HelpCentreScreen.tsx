@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Header } from '@/shared/ui/Header';
 import { ScreenFrame } from '@/shared/ui/ScreenFrame';
 import { SearchField } from '@/shared/ui/SearchField';
 
@@ -15,35 +14,29 @@ interface HelpCentreScreenProps {
   articles: Article[];
   query: string;
   hits: Hit[] | undefined;
-  helpButton: ReactNode;
+  header: ReactNode;
   onQueryChange: (query: string) => void;
   onOpenArticle: (articleId: string) => void;
   onOpenGlossary: () => void;
-  onBack: () => void;
 }
 
 export function HelpCentreScreen({
   articles,
   query,
   hits,
-  helpButton,
+  header,
   onQueryChange,
   onOpenArticle,
   onOpenGlossary,
-  onBack,
 }: HelpCentreScreenProps) {
-  const { t } = useTranslation(['help', 'common']);
+  const { t } = useTranslation('help');
   return (
     <ScreenFrame
       scroll
       testID="help-centre-screen"
       header={
         <>
-          <Header
-            title={t('common:help')}
-            onBack={onBack}
-            actions={helpButton}
-          />
+          {header}
           <View className="px-4 pb-3">
             <SearchField
               value={query}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '@/shared/i18n';
-import { Header } from '@/shared/ui/Header';
 import { Icon } from '@/shared/ui/Icon';
 import { Row } from '@/shared/ui/Row';
 import { ScreenFrame } from '@/shared/ui/ScreenFrame';
@@ -15,16 +14,14 @@ import { LargeEntrySheet } from './LargeEntrySheet';
 
 interface HelpGlossaryScreenProps {
   entries: GlossaryEntry[];
-  helpButton: ReactNode;
-  onBack: () => void;
+  header: ReactNode;
 }
 
 const kinds = ['phrase', 'term'] as const;
 
 export function HelpGlossaryScreen({
   entries,
-  helpButton,
-  onBack,
+  header,
 }: HelpGlossaryScreenProps) {
   const { t } = useTranslation('help');
   const { compare } = useFormat();
@@ -37,13 +34,7 @@ export function HelpGlossaryScreen({
     <ScreenFrame
       scroll
       testID="help-glossary-screen"
-      header={
-        <Header
-          title={t('glossary.title')}
-          onBack={onBack}
-          actions={helpButton}
-        />
-      }
+      header={header}
     >
       <SegmentedControl
         kind="tabs"

@@ -1,5 +1,16 @@
-import { AbsentPage } from '@/shared/navigation/AbsentPage';
+import { useTranslation } from 'react-i18next';
+
+import { glossaryIn, HelpGlossaryScreen } from '@/features/help';
+import { useFormat } from '@/shared/i18n';
+import { PageHeader } from '@/shared/navigation/PageHeader';
 
 export function HelpGlossaryPage() {
-  return <AbsentPage state="missing" />;
+  const { t } = useTranslation('help');
+  const { language } = useFormat();
+  return (
+    <HelpGlossaryScreen
+      header={<PageHeader title={t('glossary.title')} />}
+      entries={glossaryIn(language)}
+    />
+  );
 }
