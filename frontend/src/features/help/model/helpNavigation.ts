@@ -5,7 +5,8 @@ import { type RouteName, tabRoutes } from '@/shared/navigation/routeTable';
 
 import { type StackEntry, type Way, wayTo, wayToScreen } from './wayTo';
 
-const stack = () => navigationRef.getRootState().routes as StackEntry[];
+const stack = () =>
+  (navigationRef.getRootState()?.routes ?? []) as StackEntry[];
 
 function follow({ close, open }: Way): void {
   if (close > 0) navigationRef.dispatch(StackActions.pop(close));
