@@ -5,6 +5,12 @@ import { expect, records, seed, shown } from './support/test.ts';
 
 const { aStage, aTrip, anExpense } = records;
 
+async function openSharedStage(owner: Page, member: Page) {
+  await seed(owner, [aTrip(), aStage()]);
+  await shareTrip(owner, member);
+  await owner.goto('/trip/trip/stage/stage');
+}
+
 async function saveStageNotes(page: Page, notes: string) {
   await page.goto('/trip/trip/stage/stage');
   await shown(page, 'stage-editor-notes').fill(notes);
@@ -59,9 +65,7 @@ test('acceptance 11: a stage form keeps its text when a change arrives, and the 
   page,
   other,
 }) => {
-  await seed(page, [aTrip(), aStage()]);
-  await shareTrip(page, other);
-  await page.goto('/trip/trip/stage/stage');
+  await openSharedStage(page, other);
   await shown(page, 'stage-editor-notes').fill('Typed here');
 
   await Promise.all([
@@ -92,9 +96,7 @@ test('a form that is closed untouched after a change arrived pushes nothing', as
   page,
   other,
 }) => {
-  await seed(page, [aTrip(), aStage()]);
-  await shareTrip(page, other);
-  await page.goto('/trip/trip/stage/stage');
+  await openSharedStage(page, other);
   await expect(shown(page, 'stage-editor-notes')).toBeVisible();
   const pushes: string[] = [];
   page.on(
