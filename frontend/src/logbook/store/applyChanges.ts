@@ -109,10 +109,13 @@ export async function applyChanges(
   // A new trip comes first, as the others may lie in it.
   const isTripPut = ({ entity, action }: Change) =>
     entity === 'trip' && action === 'put';
-  for (const change of changes.filter(isTripPut))
+  for (const change of changes.filter(isTripPut)) {
     await applyPut(tx, change, stamper);
+    await tx.pace(1);
+  }
   for (const change of changes) {
     if (change.action === 'remove') await applyRemoval(tx, change, stamper);
     else if (!isTripPut(change)) await applyPut(tx, change, stamper);
+    await tx.pace(1);
   }
 }

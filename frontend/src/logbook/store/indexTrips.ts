@@ -21,6 +21,9 @@ const SUMMARISED: Entity[] = [
   'track',
 ];
 
+// About what summarising an ordinary trip costs.
+const ROWS_PER_TRIP = 20;
+
 function setCount(counts: EntityCounts, entity: Entity, rows: Row[]) {
   if (rows.length > 0) counts[entity] = rows.length;
   else delete counts[entity];
@@ -81,5 +84,6 @@ export async function indexTrips(
     const row = await indexRowOf(tx, tripId, entities, before);
     if (!row) index.drop(tripId);
     else if (!dequal(row, before)) index.put(row);
+    await tx.pace(ROWS_PER_TRIP);
   }
 }

@@ -1,5 +1,7 @@
 import type { Entry, KeyValueStorage } from '@/shared/storage/keyValueStorage';
 
+import type { Pace } from './pacer';
+
 /** New values by key; `null` removes one. */
 export type Writes = Map<string, string | null>;
 type Write = [key: string, value: string | null];
@@ -10,12 +12,14 @@ export interface Journal {
   getMany(keys: readonly string[]): Promise<(string | null)[]>;
   keys(): Promise<string[]>;
   /** All or nothing, and durable once it resolves. One write at a time. */
-  write(writes: Writes): Promise<void>;
+  write(writes: Writes, pace?: Pace): Promise<void>;
 }
 
 const HEAD = 'journal/0';
 // Escaped and in UTF-8, a part stays under the 1 MB that Android reads back safely.
 const PART_LENGTH = 250_000;
+
+const ROWS_PER_PART = 500;
 
 const partKeys = (count: number) =>
   Array.from({ length: count }, (_, part) => `journal/${part}`);
@@ -105,16 +109,21 @@ export function createJournal(storage: KeyValueStorage): Journal {
       return [...keys].filter((key) => newer?.get(key) !== null);
     },
 
-    async write(writes) {
+    async write(writes, pace) {
       await copying;
       await copyToOwnKeys();
       const parts = splitIntoParts(writes);
       const partCount = parts.length;
       const keys = partKeys(partCount);
-      const [head, ...rest] = parts.map((part, index): Entry => [
-        keys[index],
-        JSON.stringify({ partCount, writes: part }),
-      ]);
+      const entries: Entry[] = [];
+      for (const [index, part] of parts.entries()) {
+        if (index > 0) await pace?.(ROWS_PER_PART);
+        entries.push([
+          keys[index],
+          JSON.stringify({ partCount, writes: part }),
+        ]);
+      }
+      const [head, ...rest] = entries;
       try {
         await storage.setMany(rest);
         await storage.setMany([head]);

@@ -7,11 +7,11 @@ const edit = fc.record({
   size: fc.option(fc.constantFrom(10, 5000, 15_000, 40_000)),
 });
 
-test('stored pages always hold exactly the rows that were put and not dropped', () => {
-  fc.assert(
-    fc.property(
+test('stored pages always hold exactly the rows that were put and not dropped', async () => {
+  await fc.assert(
+    fc.asyncProperty(
       fc.array(fc.array(edit, { maxLength: 12 }), { maxLength: 10 }),
-      (steps) => {
+      async (steps) => {
         const expected = new Map();
         const stored = new Map();
         let pages = [];
@@ -23,7 +23,7 @@ test('stored pages always hold exactly the rows that were put and not dropped', 
             ])
           );
           const writes = new Map();
-          pages = editPages('bucket', pages, edits, writes);
+          pages = await editPages('bucket', pages, edits, writes);
           edits.forEach((row, id) =>
             row ? expected.set(id, row) : expected.delete(id)
           );

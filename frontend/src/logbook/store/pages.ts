@@ -1,4 +1,5 @@
 import type { Writes } from './journal';
+import type { Pace } from './pacer';
 
 export interface Keyed {
   record: { id: string };
@@ -43,12 +44,13 @@ function fillPage(rows: readonly Keyed[], start: number) {
 }
 
 /** Returns the edited pages, and adds those that changed to `writes`. */
-export function editPages(
+export async function editPages(
   bucketKey: string,
   before: Pages,
   edits: Edits,
-  writes: Writes
-): Pages {
+  writes: Writes,
+  pace?: Pace
+): Promise<Pages> {
   const pages = [...before];
   const unplaced = new Map(edits);
   const overflow: Keyed[] = [];
@@ -60,13 +62,14 @@ export function editPages(
     return filled.end;
   }
 
-  before.forEach((rows, page) => {
-    if (!rows.some(({ record }) => edits.has(record.id))) return;
+  for (const [page, rows] of before.entries()) {
+    if (!rows.some(({ record }) => edits.has(record.id))) continue;
     const edited = rows.flatMap((row) =>
       unplaced.delete(row.record.id) ? (edits.get(row.record.id) ?? []) : row
     );
     overflow.push(...edited.slice(writePage(page, edited, 0)));
-  });
+    await pace?.(Math.min(rows.length, edits.size));
+  }
 
   const added = [...overflow, ...unplaced.values()].filter((row) => !!row);
   if (added.length > 0) {
@@ -74,6 +77,7 @@ export function editPages(
     const tail = [...(pages[page] ?? []), ...added];
     for (let start = 0; start < tail.length; page++) {
       start = writePage(page, tail, start);
+      await pace?.(Math.min(pages[page].length, edits.size));
     }
   }
 

@@ -166,12 +166,15 @@ export function createLogbookStore(
     await indexTrips(transaction, changed);
 
     const writes: Writes = new Map();
-    const buckets = edited().map(
-      ({ bucket, pages, edits }) =>
-        [bucket, editPages(bucket.key, pages, edits, writes)] as const
-    );
+    const { pace } = transaction;
+    const buckets: [Bucket, Pages][] = [];
+    for (const { bucket, pages, edits } of edited())
+      buckets.push([
+        bucket,
+        await editPages(bucket.key, pages, edits, writes, pace),
+      ]);
     if (writes.size > 0) {
-      await journal.write(writes);
+      await journal.write(writes, pace);
       publish(buckets);
     }
     return result;

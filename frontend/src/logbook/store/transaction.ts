@@ -1,4 +1,5 @@
 import { type Bucket, rowsById } from './buckets';
+import { createPacer, type Pace } from './pacer';
 import type { Edits, Keyed, Pages } from './pages';
 
 /** A bucket inside a transaction: its reads see the transaction's own edits. */
@@ -13,6 +14,8 @@ export interface Transaction {
   open<R extends Keyed>(bucket: Bucket<R>): Promise<OpenBucket<R>>;
   /** Reads several buckets in one go, ahead of opening them one by one. */
   prepare(buckets: readonly Bucket[]): Promise<void>;
+  /** To be awaited in any loop that can be long. */
+  pace: Pace;
 }
 
 interface EditedBucket<R extends Keyed = Keyed> {
@@ -27,8 +30,9 @@ export function createTransaction(
   const opened = new Map<string, EditedBucket>();
 
   async function prepare(buckets: readonly Bucket[]) {
-    const unopened = buckets.filter(({ key }) => !opened.has(key));
-    if (unopened.length === 0) return;
+    const wanted = buckets.filter(({ key }) => !opened.has(key));
+    if (wanted.length === 0) return;
+    const unopened = [...new Map(wanted.map((one) => [one.key, one])).values()];
     const loaded = await load(unopened);
     unopened.forEach((bucket, index) => {
       if (opened.has(bucket.key)) return;
@@ -55,7 +59,7 @@ export function createTransaction(
     } satisfies OpenBucket<R>;
   }
 
-  const transaction: Transaction = { open, prepare };
+  const transaction: Transaction = { open, prepare, pace: createPacer() };
   const edited = () =>
     [...opened.values()].filter(({ edits }) => edits.size > 0);
   return { transaction, edited };

@@ -77,5 +77,6 @@ export async function applyPulled(
   for (const incoming of page) {
     if (await belongsTo(tx, channel, incoming))
       await merge(parts, tx, channel, incoming);
+    await tx.pace(1);
   }
 }

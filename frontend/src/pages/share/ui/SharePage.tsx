@@ -33,7 +33,7 @@ function TripShare({
 }: TripShareProps) {
   const { t } = useTranslation('share');
   const { navigate, openTab } = useAppNavigation();
-  const params = useParams<'Share'>();
+  const { intent } = useParams<'Share'>();
   const { data, isError, refetch } = useQuery({
     queryKey: ['members', id, membership?.shareId],
     queryFn: () => sync.readShare(id),
@@ -59,7 +59,7 @@ function TripShare({
       <MemberScreen
         {...screen}
         {...members}
-        asksToLeave={'intent' in params}
+        asksToLeave={intent === 'leave'}
         onLeave={() => sync.leaveTrip(id)}
       />
     );

@@ -27,7 +27,7 @@ export function useShareActions({
       icon: 'exit-to-app',
       label: t('leave.action'),
       danger: true,
-      onPress: () => navigate('Share', { tripId }),
+      onPress: () => navigate('Share', { tripId, intent: 'leave' }),
       testID: 'trip-detail-leave',
     },
   ];
