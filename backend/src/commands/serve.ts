@@ -35,8 +35,9 @@ export async function serve(
       `Cannot listen on ${settings.host}:${settings.port} (${error.code}). Set another PORT or HOST.`
     );
   });
+  // Not `once`: Ctrl+C arrives twice, from the terminal and from a launcher.
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
+    process.on(signal, () => {
       const cutOff = () => app.server.closeAllConnections();
       setTimeout(cutOff, SHUTDOWN_GRACE_MS).unref();
       void app.close();
