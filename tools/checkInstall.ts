@@ -15,7 +15,9 @@ import { ROOT } from './expo.ts';
 /** A user's shell: the system's Node, and nothing of the checkout's. */
 const env = {
   ...Object.fromEntries(
-    Object.entries(process.env).filter(([name]) => !/^(p?npm_|NODE$|NODE_PATH$)/.test(name))
+    Object.entries(process.env).filter(
+      ([name]) => !/^(p?npm_|NODE$|NODE_PATH$)/.test(name)
+    )
   ),
   PATH: process.env.PATH?.split(delimiter)
     .filter((folder) => !folder.includes('node_modules'))
@@ -36,7 +38,9 @@ function run(cwd: string, command: string, ...args: string[]): string {
 }
 
 async function checkServer(url: string) {
-  const page = await fetch(`${url}/trips`, { headers: { accept: 'text/html' } });
+  const page = await fetch(`${url}/trips`, {
+    headers: { accept: 'text/html' },
+  });
   const script = /<script src="([^"]+)"/.exec(await page.text())?.[1];
   const { status, headers } = await fetch(url + script, { method: 'HEAD' });
   assert.deepEqual([status, headers.get('content-encoding')], [200, 'gzip']);
@@ -56,7 +60,11 @@ async function checkCommand(cwd: string, command: string) {
   );
   run(cwd, command, 'campsites', 'sites.gpx');
 
-  const server = spawn(command, { cwd, env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const server = spawn(command, {
+    cwd,
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exited = once(server, 'exit');
   try {
     const [printed] = await Promise.race([once(server.stdout, 'data'), exited]);
@@ -69,18 +77,35 @@ async function checkCommand(cwd: string, command: string) {
   assert.deepEqual(await exited, [0, null]);
 }
 
+function gitUrl(): string {
+  return `git+${pathToFileURL(ROOT)}#${run(ROOT, 'git', 'rev-parse', 'HEAD')}`;
+}
+
+function installGlobally(folder: string, ...what: string[]): string {
+  run(folder, 'npm', 'install', '--global', '--prefix', folder, ...what);
+  return join(folder, 'bin/camper-logbook');
+}
+
+/** Each installs into a folder and returns the command's path. */
 const ways: Record<string, (folder: string) => string> = {
   package(folder) {
-    const file = run(ROOT, 'npm', 'pack', '--silent', '--pack-destination', folder);
-    run(folder, 'npm', 'install', '--global', '--prefix', folder, `./${file}`);
-    return join(folder, 'bin/camper-logbook');
+    const file = run(
+      ROOT,
+      'npm',
+      'pack',
+      '--silent',
+      '--pack-destination',
+      folder
+    );
+    return installGlobally(folder, `./${file}`);
   },
   git(folder) {
-    const commit = run(ROOT, 'git', 'rev-parse', 'HEAD');
-    const url = `git+${pathToFileURL(ROOT)}#${commit}`;
-    run(folder, 'npm', 'install', '--global', '--prefix', folder, url);
-    return join(folder, 'bin/camper-logbook');
+    run(folder, 'npm', 'install', '--prefix', folder, gitUrl());
+    return join(folder, 'node_modules/.bin/camper-logbook');
   },
+  // Without the flag, npm links the command to a clone that it then deletes.
+  'git-global': (folder) =>
+    installGlobally(folder, '--install-links', gitUrl()),
 };
 
 const chosen = process.argv.slice(2);
@@ -88,7 +113,9 @@ for (const name of chosen.length > 0 ? chosen : Object.keys(ways)) {
   const folder = mkdtempSync(join(tmpdir(), 'camper-install-'));
   try {
     await checkCommand(folder, ways[name](folder));
-    console.log(`Installed from ${name} on Node ${run(folder, 'node', '--version')}: it works.`);
+    console.log(
+      `Installed from ${name} on Node ${run(folder, 'node', '--version')}: it works.`
+    );
   } finally {
     rmSync(folder, { recursive: true, force: true });
   }
