@@ -2,8 +2,8 @@
 // start on Node 20, in a clone that npm has installed without the workspace.
 import { execSync } from 'node:child_process';
 
-const { npm_config_user_agent: installer = '', npm_command: command } =
-  process.env;
+const installer = process.env.npm_config_user_agent ?? '';
+const command = process.env.npm_command;
 
 // pnpm runs this after every install in the checkout too, where it is not wanted.
 if (!installer.startsWith('pnpm/') || command === 'pack') {
