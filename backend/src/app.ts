@@ -13,6 +13,7 @@ import { checkAccess } from './http/access.ts';
 import { replies, type Api } from './http/api.ts';
 import { ApiError, replyWithError } from './http/errors.ts';
 import { logRequest } from './http/log.ts';
+import { takeTurns } from './http/turns.ts';
 import { adRoutes } from './modules/ads/index.ts';
 import { deviceRoutes } from './modules/devices/index.ts';
 import { mediaRoutes } from './modules/media/index.ts';
@@ -110,8 +111,10 @@ export async function buildApp(
 
   await app.register(async (api: Api) => {
     readBodiesAsJson(api);
+    const nextTurn = takeTurns();
     api.addHook('onRequest', async (request, reply) => {
       reply.header('cache-control', 'no-store');
+      await nextTurn();
       await checkAccess(db, request);
     });
     for (const routes of modules) {
