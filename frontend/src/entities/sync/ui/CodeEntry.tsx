@@ -27,7 +27,7 @@ export function CodeEntry({
 }: CodeEntryProps) {
   const [typed, setTyped] = useState('');
   const command = useSyncCommand();
-  const submit = () => command.run(() => onSubmit(typed));
+  const submit = () => void command.run(() => onSubmit(typed));
   return (
     <View className="gap-4">
       <TextField

@@ -56,7 +56,7 @@ export function ReviewCard({
               key={button.testID}
               compact
               {...button}
-              onPress={() => command.run(decide)}
+              onPress={() => void command.run(decide)}
             />
           ))}
         </View>
