@@ -1,3 +1,6 @@
+import { coverWhileUnlocked, lockOnLeaving } from '@/features/lock';
+
 export function startLock(): () => void {
-  return () => {};
+  const stops = [lockOnLeaving(), coverWhileUnlocked()];
+  return () => stops.forEach((stop) => stop());
 }

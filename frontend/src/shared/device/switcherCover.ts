@@ -1,0 +1,18 @@
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const FULL_BLUR = 1;
+
+/** Hides the app's picture in the app switcher. On Android that also blocks screenshots. */
+export function setSwitcherCover(isCovered: boolean): Promise<void> {
+  if (Platform.OS === 'android')
+    return isCovered ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  return isCovered
+    ? enableAppSwitcherProtectionAsync(FULL_BLUR)
+    : disableAppSwitcherProtectionAsync();
+}
