@@ -1,0 +1,4 @@
+export * from './stageOrder.ts';
+export * from './stageTracks.ts';
+export * from './timeline.ts';
+export * from './tripLines.ts';

@@ -1,0 +1,2 @@
+export { placeIcons } from './model/placeIcons';
+export { PlaceRow } from './ui/PlaceRow';

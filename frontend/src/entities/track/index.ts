@@ -1,0 +1,1 @@
+export { useTrackText } from './model/useTrackText';

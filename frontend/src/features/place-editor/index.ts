@@ -1,0 +1,7 @@
+export {
+  placeFormSchema,
+  takeCampsite,
+  toPlaceFields,
+  toPlaceValues,
+} from './model/placeForm';
+export { PlaceEditorScreen } from './ui/PlaceEditorScreen';

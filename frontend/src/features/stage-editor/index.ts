@@ -1,0 +1,8 @@
+export {
+  linkableTracks,
+  type StageContext,
+  stageFormSchema,
+  toStageFields,
+  toStageValues,
+} from './model/stageForm';
+export { StageEditorScreen } from './ui/StageEditorScreen';

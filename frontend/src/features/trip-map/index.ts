@@ -1,0 +1,1 @@
+export { TripMap } from './ui/TripMap';

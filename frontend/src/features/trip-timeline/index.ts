@@ -1,0 +1,1 @@
+export { TripTimeline } from './ui/TripTimeline';

@@ -1,0 +1,3 @@
+export { toVehicleValues, vehicleFormSchema } from './model/vehicleForm';
+export { VehicleEditorScreen } from './ui/VehicleEditorScreen';
+export { VehicleListScreen } from './ui/VehicleListScreen';
