@@ -41,7 +41,9 @@ export function BillLines({ bill, testID }: BillLinesProps) {
   function labelOf(line: BillLine): string {
     if (line.kind === 'price') return working(line) ?? t('bill.price');
     const name = line.label || t(`extra.${line.kind}`);
-    return [name, working(line)].filter(Boolean).join(' · ');
+    // A line break never parts a number from its unit.
+    const sum = working(line)?.replace(/(\d) /g, '$1\u00a0');
+    return sum ? `${name}\u00a0· ${sum}` : name;
   }
 
   return (

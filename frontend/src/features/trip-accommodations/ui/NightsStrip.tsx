@@ -9,7 +9,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
-const MIN_NIGHT_WIDTH = 22;
+const MIN_NIGHT_WIDTH = 20;
 const MAX_NIGHT_WIDTH = 56;
 
 interface NightsStripProps {
