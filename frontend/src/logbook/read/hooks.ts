@@ -19,7 +19,7 @@ export type ListedEntity = Exclude<TripEntity, 'trackchunk'>;
 const NONE: readonly never[] = [];
 
 /** Running trips first, then those ahead, the past, and the locked. */
-export function useTrips(): TripListing[] {
+export function useTrips(): readonly TripListing[] {
   const today = useToday();
   return useRead((read) => read.trips(today));
 }

@@ -6,6 +6,7 @@ import type {
   Vehicle,
 } from '@camper/domain/records';
 import type { StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   type Bucket,
@@ -20,7 +21,7 @@ import { type Draft, drafts } from '../store/drafts';
 import type { Pages } from '../store/pages';
 import type { Store } from '../store/store';
 import { readableTrip } from './access';
-import { isOpenTrip, listingOf, listTrips } from './listings';
+import { isOpenTrip, listingOf, listTrips, type TripListing } from './listings';
 
 export type Locks = StoreApi<{ unlocked: ReadonlySet<string> }>;
 
@@ -40,8 +41,17 @@ export function createReader(store: Store, locks: Locks, now: () => number) {
   const isReadable = (tripId: string) =>
     !!readableTrip(index().get(tripId), unlocked());
 
-  const trips = (today: Day = currentDay()) =>
-    listTrips(index().values(), unlocked(), today);
+  let listed = { inputs: [] as unknown[], trips: [] as TripListing[] };
+  function trips(today: Day = currentDay()): readonly TripListing[] {
+    const inputs = [store.peek(tripIndex), unlocked(), today];
+    if (!shallow(inputs, listed.inputs)) {
+      listed = {
+        inputs,
+        trips: listTrips(index().values(), unlocked(), today),
+      };
+    }
+    return listed.trips;
+  }
 
   /** `undefined` while they have yet to be loaded. */
   function loadedRecords<E extends TripEntity>(entity: E, tripId: string) {
