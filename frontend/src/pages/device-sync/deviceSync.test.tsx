@@ -8,7 +8,7 @@ import { syncAll, testDevice } from '@testing/sync/testDevice';
 import { press, type } from '@testing/user';
 import * as SecureStore from 'expo-secure-store';
 
-import { logbook, put } from '@/logbook';
+import { logbook, put, remove } from '@/logbook';
 import { sync } from '@/logbook/sync';
 import { deviceStorage } from '@/shared/storage/deviceStorage';
 
@@ -46,9 +46,9 @@ test('the badge follows the network, which is never probed', async () => {
   expect(screen.queryByTestId('shell-offline')).toBeNull();
 });
 
-test('a phone joins a trip with its tokens in the keychain, and restores an edit that lost', async () => {
+async function joinedOwnerOf(...changes) {
   const owner = await testDevice(server.url);
-  await owner.commit(aTrip(), anExpense());
+  await owner.commit(...changes);
   const code = await owner.sync.createSyncCode('trip');
   await syncAll(owner);
 
@@ -61,7 +61,12 @@ test('a phone joins a trip with its tokens in the keychain, and restores an edit
   await goTo('JoinTrip');
   await type('join-code', code);
   await press('join-submit');
-  await screen.findByTestId('trip-detail', {}, WITH_THE_SERVER);
+  await screen.findByTestId(/^(trip-detail|lock-screen)$/, {}, WITH_THE_SERVER);
+  return { owner, code };
+}
+
+test('a phone joins a trip with its tokens in the keychain, and restores an edit that lost', async () => {
+  const { owner, code } = await joinedOwnerOf(aTrip(), anExpense());
 
   const stored = (
     await deviceStorage.getMany(await deviceStorage.keys())
@@ -92,4 +97,29 @@ test('a phone joins a trip with its tokens in the keychain, and restores an edit
   await act(sync.syncNow);
   await syncAll(owner);
   expect(await owner.records('expense')).toMatchObject([{ amount: 75 }]);
+});
+
+test('unsent work in a protected trip that its owner deleted shows only after unlocking, and is saved as a new trip', async () => {
+  const { owner } = await joinedOwnerOf(aTrip({ isProtected: true }));
+  await act(async () => {
+    await sync.syncNow();
+    await owner.commit(remove('trip', { id: 'trip' }));
+    await syncAll(owner);
+    await logbook.unlock('trip');
+    await logbook.commit([anExpense()]);
+    logbook.lockAll();
+    await sync.syncNow();
+  });
+  await press('shell-newer-version-action');
+  await screen.findByTestId('other-versions-locked');
+  expect(screen.queryByTestId('other-versions-removed')).toBeNull();
+  await press('other-versions-locked');
+  await press('other-versions-save-again');
+  await screen.findByTestId('other-versions-none');
+  expect(logbook.read.trips()).toMatchObject([
+    { access: 'owner', trip: { isProtected: true } },
+  ]);
+  expect(await logbook.read.allRecords('expense')).toMatchObject([
+    { amount: 60 },
+  ]);
 });

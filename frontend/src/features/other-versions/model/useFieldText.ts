@@ -12,7 +12,9 @@ function labelKeys(field: Field, code: string): string[] {
   if (field === 'status') return [`trips:status.${code}`];
   if (field === 'priceBasis') return [`accommodation:priceBasis.${code}`];
   if (field === 'bookingStatus') return [`accommodation:status.${code}`];
-  return [`accommodation:kind.${code}`, `sync:choice.${code}`];
+  if (field === 'type') return [`vehicles:type.${code}`];
+  if (field === 'fuel') return [`vehicles:fuel.${code}`];
+  return [`accommodation:kind.${code}`, `places:kind.${code}`];
 }
 
 /** A field's value as the user's screens would write it. */

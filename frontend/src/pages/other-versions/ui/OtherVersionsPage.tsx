@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { unlockTrip } from '@/features/lock';
 import { OtherVersionsScreen } from '@/features/other-versions';
 import { sync, useReviews } from '@/logbook/sync';
 import { PageHeader } from '@/shared/navigation/PageHeader';
@@ -8,7 +9,7 @@ import { showToast } from '@/shared/ui/toast';
 
 export function OtherVersionsPage() {
   const { t } = useTranslation('sync');
-  const { navigate, close } = useAppNavigation();
+  const { close } = useAppNavigation();
   return (
     <OtherVersionsScreen
       header={<PageHeader title={t('versions.title')} />}
@@ -21,7 +22,7 @@ export function OtherVersionsPage() {
         sync.saveAgain(id).then(() => showToast(t('removed.saved')))
       }
       onDiscard={sync.discardRemovedWork}
-      onUnlock={(tripId) => navigate('TripDetail', { tripId })}
+      onUnlock={unlockTrip}
       onClose={close}
     />
   );
