@@ -53,6 +53,12 @@ export function HeroFrame({
         className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-0.5 px-3 ${isPastHero ? 'bg-page' : 'bg-transparent'}`}
         style={{ paddingTop: top, height: top + BAR_HEIGHT }}
       >
+        {/* Keeps the status bar legible on any photo. */}
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 top-0 bg-page/60"
+          style={{ height: top }}
+        />
         <IconButton
           icon="chevron-left"
           label={t('back')}

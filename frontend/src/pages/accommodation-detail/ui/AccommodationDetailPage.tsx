@@ -78,8 +78,10 @@ function AccommodationDetail({ listing, ...shown }: AccommodationDetailProps) {
       navigate('ExpenseEditor', { tripId, expenseId: id }),
     setDepositReturned: (depositReturned: boolean) =>
       commit([put('accommodation', { ...accommodation, depositReturned })]),
-    async remove(payments: readonly Expense[]) {
-      if (await commit(deletionOf(accommodation, payments))) close();
+    remove(payments: readonly Expense[]) {
+      // Left first, or the page would slide away saying "Not found".
+      close();
+      void commit(deletionOf(accommodation, payments));
     },
   };
 
