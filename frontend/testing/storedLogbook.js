@@ -4,6 +4,7 @@ import { openLogbook } from './openLogbook';
 export * from './grownLogbook';
 export * from './records';
 export * from './sampleLogbook';
+export * from './tracks';
 
 /** The values that a device holds after committing these changes, through the app's own store. */
 export async function storedValues(changes, preferences = {}) {

@@ -13,7 +13,7 @@ export function LockCover({ trip }: LockCoverProps) {
       header={<PageHeader title={trip.title} />}
       canUnlock={useHasPasscode() !== false}
       help={useHelp('protect-a-trip')}
-      onUnlock={() => unlockTrip(trip.id)}
+      onUnlock={() => void unlockTrip(trip.id)}
     />
   );
 }
