@@ -23,7 +23,10 @@ async function upload({ parts, options }: Session, { id, tripId }: Transfer) {
     const photos = await tx.open(recordBucket('photo', tripId));
     const row = photos.get(id);
     const photo = liveRecord(row);
-    if (photo) photos.put({ ...row, record: { ...photo, remotePath } });
+    if (!photo || photo.remotePath) return;
+    // Like a pushed record, an image is safe only once a pull has reported it.
+    const pending = row?.pending ?? { baseRev: photo.rev, stage: 'sent' };
+    photos.put({ ...row, record: { ...photo, remotePath }, pending });
   });
 }
 

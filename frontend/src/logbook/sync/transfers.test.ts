@@ -72,6 +72,20 @@ test('a deleted photo’s file goes from the other device, also one that is bein
     expect([...device.files.keys()]).toEqual(['photo1']);
 });
 
+test('an image that the server acknowledged and then lost is uploaded again', async () => {
+  const [a, b] = await linkedPair(server.url, aTrip(), anAccommodation());
+  await addPhotos(a, 1);
+  a.network = async (name, send) => {
+    if (name === 'uploadPhoto') await server.backUp();
+    return send();
+  };
+  await syncAll(a);
+  a.goOnline();
+  await server.restore();
+  await syncAll(a, b);
+  expect(b.files.has('photo1')).toBe(true);
+});
+
 test('a running recording is not sent', async () => {
   const [a, b] = await linkedPair(server.url, aTrip());
   await a.commit(
