@@ -7,6 +7,7 @@ import { editor, stored } from '@testing/accommodationEditor';
 import { eraseFiles } from '@testing/files';
 import { fakeImage, pickerResult, pickNext } from '@testing/images';
 import { anAccommodation, anExpense, aPhoto, aTrip } from '@testing/records';
+import { goTo, restartApp } from '@testing/renderApp';
 import { press } from '@testing/user';
 
 const withPhoto = [
@@ -95,11 +96,21 @@ test('a refused camera is explained, with a way to the settings', async () => {
   expect(screen.queryByTestId('camera-shutter')).toBeNull();
 });
 
-test('photos picked while Android ended the app arrive when the editor reopens', async () => {
+test('photos picked while Android ended the app arrive in the editor that asked, and no other', async () => {
+  await editor.edit(withPhoto);
+  await addFromGallery([]);
+  await restartApp();
   getPendingResultAsync.mockResolvedValueOnce(
     pickerResult([{ name: 'a.jpg' }])
   );
-  await editor.edit(withPhoto);
+
+  await goTo('AccommodationEditor', { tripId: 'other' });
+  await screen.findByTestId('accommodation-editor-name');
+  await showsPhotos(0);
+  await goTo('AccommodationEditor', {
+    tripId: 'trip',
+    accommodationId: 'accommodation',
+  });
   await showsPhotos(2);
 });
 

@@ -1,9 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { photoFiles } from '../files/photoFiles';
 import type { PhotoDraft } from '../photoDraft';
-import { takeInterruptedPick } from './gallery';
 import { importImage, type ImportFailure } from './importImage';
+import { galleryOf } from './interruptedPick';
 import type { PickedImage } from './pickedImage';
 
 export interface ImportProgress {
@@ -56,8 +57,16 @@ export function usePhotoImport(
   const addFrom = (source: () => Promise<PickedImage[]>) =>
     source().then(add, () => setProblems([{ cause: 'pickerFailed' }]));
 
-  const onOpened = useEffectEvent(() => addFrom(takeInterruptedPick));
+  const { name, params } = useRoute();
+  const gallery = galleryOf([name, ...Object.values(params ?? {})].join('/'));
+  const onOpened = useEffectEvent(() => addFrom(gallery.resume));
   useEffect(() => void onOpened(), []);
 
-  return { progress, problems, add, addFrom, dismiss: () => setProblems([]) };
+  return {
+    progress,
+    problems,
+    add,
+    addFromGallery: () => addFrom(() => gallery.pick(room)),
+    dismiss: () => setProblems([]),
+  };
 }

@@ -9,7 +9,6 @@ import { Icon } from '@/shared/ui/Icon';
 import { Spinner } from '@/shared/ui/Spinner';
 import { Touchable } from '@/shared/ui/Touchable';
 
-import { pickFromGallery } from '../import/gallery';
 import { usePhotoImport } from '../import/usePhotoImport';
 import type { PhotoDraft } from '../photoDraft';
 import { moved } from '../photoOrder';
@@ -61,7 +60,7 @@ export function PhotosField({
 
   const replaces = max === 1;
   const room = replaces ? 1 : Math.max(0, max - value.length);
-  const { progress, problems, add, addFrom, dismiss } = usePhotoImport(
+  const { progress, problems, add, addFromGallery, dismiss } = usePhotoImport(
     room,
     (photo) => change(replaces ? [photo] : [...latest.current, photo])
   );
@@ -112,7 +111,7 @@ export function PhotosField({
           {
             label: t('fromGallery'),
             icon: 'image-multiple-outline',
-            onPress: () => addFrom(() => pickFromGallery(room)),
+            onPress: addFromGallery,
             testID: partID(testID, 'gallery'),
           },
           {
