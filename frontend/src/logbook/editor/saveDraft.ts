@@ -8,6 +8,7 @@ import type { Change } from '../store/changes';
 import { discardDraft, type Draft } from '../store/drafts';
 import { keepOtherVersion } from '../store/otherVersions';
 import type { Transaction } from '../store/transaction';
+import { replaceDeletedTrip } from './replaceDeletedTrip';
 import {
   type EditableEntity,
   photosIn,
@@ -62,7 +63,12 @@ export async function saveDraft<E extends EditableEntity>(
   try {
     return await logbook.store.transact(async (tx) => {
       const stored = await storedRecord(tx, subject);
-      const changes = toChanges({ id: stored?.id ?? logbook.newId(), stored });
+      const changes = await replaceDeletedTrip(
+        tx,
+        subject.trip,
+        toChanges({ id: stored?.id ?? logbook.newId(), stored }),
+        logbook.newId
+      );
       const own = changes.find(
         ({ entity, action }) => entity === subject.entity && action === 'put'
       );

@@ -1,4 +1,4 @@
-import type { Photo, RecordOf } from '@camper/domain/records';
+import type { Photo, RecordOf, Trip } from '@camper/domain/records';
 
 import type { PhotoDraft } from '@/shared/photos/photoDraft';
 
@@ -9,6 +9,8 @@ export type EditableEntity =
 export interface Subject<E extends EditableEntity> {
   entity: E;
   record?: RecordOf<E>;
+  /** The trip that the record is, or lies in. */
+  trip?: Trip;
   photos: PhotoDraft[];
 }
 

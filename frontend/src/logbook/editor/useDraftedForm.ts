@@ -23,7 +23,7 @@ export interface FormOptions<
   schema: z.ZodType<Output, Values>;
   /** Names the draft where it is offered again. */
   titleOf(values: Values): string;
-  /** For a form that chooses its trip, rather than getting it from the route. */
+  /** For a form that chooses its trip among the stored ones, rather than getting it from the route. */
   tripIdOf?(values: Values): string | undefined;
 }
 
@@ -89,10 +89,9 @@ export function useDraftedForm<
   });
 
   function follow(values: Values, base?: Partial<Draft>) {
-    // A trip that the Save would create cannot withhold the draft.
-    const tripIds = [start.routeTripId, tripIdOf?.(values)]
-      .filter((id) => id !== undefined)
-      .filter((id) => deviceLogbook.read.trip(id));
+    const tripIds = [start.routeTripId, tripIdOf?.(values)].filter(
+      (id) => id !== undefined
+    );
     keeper.follow({ ...base, values, tripIds, title: titleOf(values) });
     setDirty(keeper.isDirty());
     reportTrip(tripIdOf?.(values));

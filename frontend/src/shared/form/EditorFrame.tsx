@@ -11,6 +11,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { ScreenFrame } from '@/shared/ui/ScreenFrame';
 import { Text } from '@/shared/ui/Text';
 
+import { ReportBusy } from './busy';
 import type { EditorControls } from './editorControls';
 
 export interface Deletion {
@@ -26,8 +27,6 @@ interface EditorFrameProps {
   children: ReactNode;
   /** Beside Save, such as a running total. */
   summary?: ReactNode;
-  /** Holds Save back, as while photos are being added. */
-  busy?: boolean;
   /** Adds a delete button that asks first. */
   deletion?: Deletion;
   /** Save, Delete and the confirmations get `-save`, `-delete`, `-discard` and `-deletion` appended. */
@@ -39,12 +38,12 @@ export function EditorFrame({
   editor,
   children,
   summary,
-  busy,
   deletion,
   testID,
 }: EditorFrameProps) {
   const { t } = useTranslation(['editor', 'common']);
   const help = useHelp('save-and-recover-drafts');
+  const [isFieldBusy, setFieldBusy] = useState(false);
   const [isAskingToDelete, setAskingToDelete] = useState(false);
 
   const footer = (
@@ -72,7 +71,7 @@ export function EditorFrame({
         <Button
           label={t('common:save')}
           onPress={editor.save}
-          busy={editor.isSaving || busy}
+          busy={editor.isSaving || isFieldBusy}
           className="flex-1"
           testID={`${testID}-save`}
         />
@@ -101,7 +100,7 @@ export function EditorFrame({
           testID={`${testID}-recovered`}
         />
       )}
-      {children}
+      <ReportBusy value={setFieldBusy}>{children}</ReportBusy>
       {deletion && (
         <>
           <Button

@@ -5,7 +5,7 @@ import {
   accommodationKinds,
   type Trip,
 } from '@camper/domain/records';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EditorFrame, FormChips, FormPhotos } from '@/shared/form';
@@ -50,7 +50,6 @@ export function AccommodationEditorScreen({
   const t = useEditorText();
   const { form } = editor;
   useFreshErrors(form);
-  const [isAddingPhotos, setAddingPhotos] = useState(false);
   const { record, payments } = stored;
   const lastPosition = [...others]
     .sort(byCheckIn)
@@ -64,7 +63,6 @@ export function AccommodationEditorScreen({
     <EditorFrame
       title={t(`title.${intent ?? (record ? 'edit' : 'new')}`)}
       editor={editor}
-      busy={isAddingPhotos}
       summary={<RunningTotal form={form} />}
       testID="accommodation-editor"
     >
@@ -80,7 +78,6 @@ export function AccommodationEditorScreen({
         <FormPhotos
           control={form.control}
           name="photos"
-          onBusyChange={setAddingPhotos}
           testID={idOf('photos')}
         />
         <FormChips

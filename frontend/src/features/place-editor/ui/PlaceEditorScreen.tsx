@@ -1,6 +1,6 @@
 import type { Position } from '@camper/domain/geo';
 import { placeKinds } from '@camper/domain/records';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -36,12 +36,10 @@ export function PlaceEditorScreen({
   const { t } = useTranslation('places');
   const { control } = editor.form;
   const position = useField<PlaceValues, string>({ control, name: 'position' });
-  const [isAddingPhoto, setAddingPhoto] = useState(false);
   return (
     <EditorFrame
       title={t(onDelete ? 'edit' : 'new')}
       editor={editor}
-      busy={isAddingPhoto}
       deletion={
         onDelete && {
           label: t('delete.action'),
@@ -95,12 +93,7 @@ export function PlaceEditorScreen({
         label={t('field.note')}
         testID="place-editor-note"
       />
-      <FormPhotos
-        control={control}
-        name="photos"
-        label={t('field.photos')}
-        onBusyChange={setAddingPhoto}
-      />
+      <FormPhotos control={control} name="photos" label={t('field.photos')} />
     </EditorFrame>
   );
 }

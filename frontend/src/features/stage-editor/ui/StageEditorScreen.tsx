@@ -1,5 +1,4 @@
 import type { Track } from '@camper/domain/records';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditorFrame, FormDay, FormPhotos, FormText } from '@/shared/form';
@@ -21,12 +20,10 @@ export function StageEditorScreen({
 }: StageEditorScreenProps) {
   const { t } = useTranslation('stages');
   const { control } = editor.form;
-  const [isAddingPhoto, setAddingPhoto] = useState(false);
   return (
     <EditorFrame
       title={t(onDelete ? 'edit' : 'new')}
       editor={editor}
-      busy={isAddingPhoto}
       deletion={
         onDelete && {
           label: t('delete.action'),
@@ -63,12 +60,7 @@ export function StageEditorScreen({
         label={t('field.notes')}
         testID="stage-editor-notes"
       />
-      <FormPhotos
-        control={control}
-        name="photos"
-        label={t('field.photos')}
-        onBusyChange={setAddingPhoto}
-      />
+      <FormPhotos control={control} name="photos" label={t('field.photos')} />
     </EditorFrame>
   );
 }

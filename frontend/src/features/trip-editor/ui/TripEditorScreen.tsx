@@ -1,5 +1,5 @@
 import type { Vehicle } from '@camper/domain/records';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -29,12 +29,10 @@ export function TripEditorScreen({
   const { t } = useTranslation('trips');
   const { control } = editor.form;
   const startDate = useWatch({ control, name: 'startDate' });
-  const [isAddingPhoto, setAddingPhoto] = useState(false);
   return (
     <EditorFrame
       title={isNew ? t('new') : t('edit')}
       editor={editor}
-      busy={isAddingPhoto}
       testID="trip-editor"
     >
       <FormText
@@ -74,7 +72,6 @@ export function TripEditorScreen({
         control={control}
         name="photos"
         max={1}
-        onBusyChange={setAddingPhoto}
       />
 
       <FormText

@@ -13,7 +13,6 @@ import {
   type Subject,
   useEditor,
   useSubject,
-  useTrip,
   useTripRecords,
 } from '@/logbook';
 import { useToday } from '@/shared/device/useToday';
@@ -23,17 +22,15 @@ import { useParams } from '@/shared/navigation/useAppNavigation';
 export function ExpenseEditorPage() {
   const { tripId, expenseId } = useParams<'ExpenseEditor'>();
   const subject = useSubject('expense', { id: expenseId, tripId });
-  const listing = useTrip(tripId);
   const accommodations = useTripRecords('accommodation', tripId);
   const expenses = useTripRecords('expense', tripId);
   const today = useToday();
-  if (listing?.locked !== false) return <AbsentPage state="missing" />;
   if (typeof subject === 'string') return <AbsentPage state={subject} />;
   if (!accommodations || !expenses) return <AbsentPage state="loading" />;
 
   const context = {
     tripId,
-    lastDay: listing.trip.endDate,
+    lastDay: subject.trip.endDate,
     accommodations,
     otherExpenses: expenses.filter(({ id }) => id !== expenseId),
     today,

@@ -16,7 +16,6 @@ import {
   type Subject,
   useEditor,
   useSubject,
-  useTrip,
   useTripRecords,
 } from '@/logbook';
 import { useToday } from '@/shared/device/useToday';
@@ -26,10 +25,8 @@ import { useParams } from '@/shared/navigation/useAppNavigation';
 export function PlaceEditorPage() {
   const { tripId, placeId } = useParams<'PlaceEditor'>();
   const subject = useSubject('place', { id: placeId, tripId });
-  const listing = useTrip(tripId);
-  if (listing?.locked !== false) return <AbsentPage state="missing" />;
   if (typeof subject === 'string') return <AbsentPage state={subject} />;
-  return <PlaceEditor subject={subject} trip={listing.trip} />;
+  return <PlaceEditor subject={subject} trip={subject.trip} />;
 }
 
 interface PlaceEditorProps {

@@ -14,7 +14,6 @@ import {
   type Subject,
   useEditor,
   useSubject,
-  useTrip,
   useTripRecords,
 } from '@/logbook';
 import { useToday } from '@/shared/device/useToday';
@@ -26,13 +25,11 @@ export function StageEditorPage() {
   const stages = useTripRecords('stage', tripId);
   const tracks = useTripRecords('track', tripId);
   const subject = useSubject('stage', { id: stageId, tripId });
-  const listing = useTrip(tripId);
   const today = useToday();
   if (typeof subject === 'string') return <AbsentPage state={subject} />;
-  if (listing?.locked !== false) return <AbsentPage state="missing" />;
   if (!stages || !tracks) return <AbsentPage state="loading" />;
 
-  const day = nearestTripDay(listing.trip, today);
+  const day = nearestTripDay(subject.trip, today);
   const otherStages = stages.filter(({ id }) => id !== stageId);
   return (
     <StageEditor
