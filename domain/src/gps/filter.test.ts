@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { distanceKm } from '../geo/index.ts';
 import { filterPoint, speedKmh, type FilterState } from './filter.ts';
-import { splitSegments, type TrackPoint } from './point.ts';
+import { asStored, splitSegments, type TrackPoint } from './point.ts';
 
 const at = (lat: number, seconds: number, accuracyM?: number) => ({
   lat,
@@ -14,7 +14,7 @@ const at = (lat: number, seconds: number, accuracyM?: number) => ({
 function filter(points: TrackPoint[]) {
   const state: FilterState = { distanceKm: 0 };
   const kept: TrackPoint[] = [];
-  for (const point of points) filterPoint(state, point, kept);
+  for (const point of points) filterPoint(state, asStored(point), kept);
   const segments = splitSegments(kept);
   const lats = segments.map((segment) => segment.map((point) => point.lat));
   return { km: state.distanceKm, segments, lats };

@@ -1,5 +1,5 @@
 import { distanceKm } from '../geo/index.ts';
-import { asStored, type TrackPoint } from './point.ts';
+import type { TrackPoint } from './point.ts';
 
 export const MAX_ACCURACY_M = 50;
 export const MIN_STEP_KM = 0.003;
@@ -56,15 +56,15 @@ function keep(state: FilterState, point: TrackPoint, kept: TrackPoint[]) {
 /**
  * The one filter for recording and import. It advances `state` and appends to
  * `kept`: nothing, this point, or also the one before when the two together
- * prove that a jump was real.
+ * prove that a jump was real. It takes `point`, a copy made by `asStored`, as
+ * its own.
  */
 export function filterPoint(
   state: FilterState,
-  fix: TrackPoint,
+  point: TrackPoint,
   kept: TrackPoint[],
   rules: FilterRules = TRACK_RULES
 ): void {
-  const point = asStored(fix);
   if (!isUsable(point)) return;
 
   const { last, suspect } = state;

@@ -1,7 +1,8 @@
 import { XMLParser } from 'fast-xml-parser';
 
-import type { Segment, TrackPoint } from '../gps/index.ts';
+import { asStored, type Segment, type TrackPoint } from '../gps/index.ts';
 import { POINT_ELEMENTS } from './cutIntoPieces.ts';
+import { type Attributes, takePlainPoints } from './plainPoints.ts';
 import { createTimeReader } from './readTime.ts';
 import { unescapeXml } from './xmlText.ts';
 
@@ -12,7 +13,7 @@ const ATTRIBUTES = ':@';
 /** An element as the parser gives it: its children under its name. */
 type XmlNode = {
   [TEXT]?: string;
-  [ATTRIBUTES]?: Record<string, string | undefined>;
+  [ATTRIBUTES]?: Attributes;
 } & { [name in ElementName]?: XmlNode[] };
 
 type ElementName =
@@ -88,8 +89,7 @@ export function createCollector(prefix: string) {
     waypoints: 0,
   };
 
-  function readPoint(node: XmlNode, children: XmlNode[]): TrackPoint {
-    const inner = children[0]?.[TEXT] ?? '';
+  function pointOf(attributes: Attributes, inner: string): TrackPoint {
     let ele, time;
     if (inner.includes('<!')) {
       const nodes: XmlNode[] = parser.parse(inner);
@@ -99,13 +99,16 @@ export function createCollector(prefix: string) {
       ele = plainChild(inner, eleTag);
       time = plainChild(inner, timeTag);
     }
-    return {
-      lat: readNumber(node[ATTRIBUTES]?.lat),
-      lon: readNumber(node[ATTRIBUTES]?.lon),
+    return asStored({
+      lat: readNumber(attributes.lat),
+      lon: readNumber(attributes.lon),
       ele: readNumber(ele),
       time: readTime(time),
-    };
+    });
   }
+
+  const readPoint = (node: XmlNode, children: XmlNode[]) =>
+    pointOf(node[ATTRIBUTES] ?? {}, children[0]?.[TEXT] ?? '');
 
   const nameIn = (nodes: XmlNode[]) =>
     textOf(nodes.find((node) => node.name)?.name) || undefined;
@@ -138,5 +141,13 @@ export function createCollector(prefix: string) {
     }
   }
 
-  return { contents, add: (piece: string) => visit(parser.parse(piece)) };
+  function add(piece: string) {
+    const segment = contents.trackSegments.at(-1);
+    const rest = takePlainPoints(piece, `${prefix}trkpt`, (attributes, inner) =>
+      segment?.push(pointOf(attributes, inner))
+    );
+    if (rest) visit(parser.parse(rest));
+  }
+
+  return { contents, add };
 }

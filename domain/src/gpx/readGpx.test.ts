@@ -124,6 +124,24 @@ test('a long file reads the same whatever lies where it is cut', () => {
   );
 });
 
+test('a long file reads the same however its points are spelled', () => {
+  const plain = trackFile(windingRoad(2000).map(({ lat, lon }) => ({ lat, lon })));
+  for (const respelled of [
+    plain.replace(/(lat=".*?") (lon=".*?")/g, '$2 $1'),
+    plain.replaceAll('></trkpt>', ' />'),
+    plain.replaceAll('"', "'"),
+    plain.replaceAll('></trkpt>', ' note="a>b"/>'),
+  ]) {
+    expect(trackIn(respelled)).toEqual(trackIn(plain));
+  }
+});
+
+test('a point left open in the middle of a long file is damage', () => {
+  const file = trackFile(windingRoad(2000));
+  const at = file.indexOf('</trkpt>', file.length / 2);
+  expect(read(file.slice(0, at) + file.slice(at + '</trkpt>'.length))).toEqual({ ok: false, refusal: 'damaged' });
+});
+
 describe('the name', () => {
   test('is read in the declared encoding', () => {
     const file = named('K\xFCste').replace('UTF-8', 'ISO-8859-1');

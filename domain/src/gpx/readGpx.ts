@@ -12,7 +12,7 @@ import { MAX_GPX_BYTES, MAX_GPX_POINTS, type GpxRefusal } from './limits.ts';
 
 const MAX_NAME_LENGTH = 120;
 /** The share of the time that has passed when the last piece is parsed. */
-const PARSED = 0.8;
+const PARSED = 0.7;
 
 export interface GpxTrack {
   name?: string;
@@ -87,7 +87,6 @@ export function* readGpx(bytes: Uint8Array): Work<GpxReading> {
   const kept: TrackPoint[] = [];
   for (const segment of segments) {
     yield* filterSegment(segment, kind, kept);
-    segment.length = 0;
     yield;
   }
   if (kept.length === 0) return refuse('noTrack');

@@ -1,4 +1,5 @@
 import {
+  asStored,
   filterPoint,
   type FilterState,
   type TrackPoint,
@@ -104,7 +105,7 @@ export function withFixes(
     if (fix.time <= until) continue;
     until = fix.time;
     newestFix = { time: fix.time, receivedAt: now, accuracyM: fix.accuracyM };
-    filterPoint(filter, fix, kept);
+    filterPoint(filter, asStored(fix), kept);
   }
   for (const { lat, lon, startsSegment } of kept) {
     if (pointCount++ % lineStride && !startsSegment) continue;
