@@ -40,6 +40,9 @@ export interface RecorderState {
   recording?: Recording;
   /** The last write failed; the points wait in memory for the next. */
   isBehind?: boolean;
+  isLoaded?: boolean;
+  /** This run of the app switched the GPS on, as opposed to an earlier one. */
+  wasStartedHere?: boolean;
 }
 
 function* packParts(parts: string[]) {
@@ -56,8 +59,6 @@ export function createRecorder(
   const current = () => state.getState().recording;
   const isRunning = () => current()?.runningSince !== undefined;
   let queue: Promise<unknown> = Promise.resolve();
-  let isLoaded = false;
-  let wasStartedHere = false;
   let writtenAt = 0;
 
   async function load() {
@@ -72,15 +73,14 @@ export function createRecorder(
       );
       await storage.removeMany([HEAD_KEY]);
     }
-    state.setState({ recording });
-    isLoaded = true;
+    state.setState({ recording, isLoaded: true });
   }
 
   /** The phone's calls overlap with each other and with the user's, so all take turns. */
   function inTurn<Args extends unknown[]>(work: (...args: Args) => Promise<void>) {
     return (...args: Args): Promise<void> => {
       const result = queue.then(async () => {
-        if (!isLoaded) await load();
+        if (!state.getState().isLoaded) await load();
         await work(...args);
       });
       queue = result.catch(() => {});
@@ -117,7 +117,7 @@ export function createRecorder(
       await source.stop();
       throw error;
     }
-    wasStartedHere = true;
+    state.setState({ wasStartedHere: true });
     await mark();
   }
 
@@ -139,7 +139,7 @@ export function createRecorder(
 
     /** Call when the interface starts, never in a background launch: a recording from an earlier run comes back paused. */
     restore: inTurn(async () => {
-      if (wasStartedHere) return;
+      if (state.getState().wasStartedHere) return;
       const recording = current();
       const lastSignOfLife = recording?.newestFix?.receivedAt;
       await halt(lastSignOfLife ?? recording?.runningSince, true);
