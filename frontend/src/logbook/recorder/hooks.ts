@@ -1,3 +1,4 @@
+import type { Position } from '@camper/domain/geo';
 import { type Segment, splitSegments } from '@camper/domain/gps';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -21,6 +22,8 @@ export interface RecordingFigures extends Pick<
 > {
   distanceKm: number;
   lines: Segment[];
+  /** The end of the line. */
+  tip?: Position;
 }
 
 /** Whether there is a recording. A new fix does not render its user again. */
@@ -48,6 +51,7 @@ function figuresOf(recording: Recording): RecordingFigures {
     newestFix,
     pointCount,
     distanceKm: filter.distanceKm,
+    tip,
     // A lone point, such as a stale first fix, would only stretch the map.
     lines: splitSegments(recording.line.concat(tip ?? [])).filter(
       (segment) => segment.length > 1
