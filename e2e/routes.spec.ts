@@ -2,7 +2,11 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { northwards, trackFile, windingRoad } from '../domain/testing/gpxFiles.ts';
+import {
+  northwards,
+  trackFile,
+  windingRoad,
+} from '../domain/testing/gpxFiles.ts';
 import { inspectGpx } from '../tools/inspectGpx.ts';
 import { expect, records, seed, shown, test } from './support/test.ts';
 
@@ -31,20 +35,30 @@ test.describe('with location allowed', () => {
   async function walk(page: Page, minutes: number) {
     const points = shown(page, 'tracking-points');
     await expect(points).toHaveText(/^1\D/);
-    const path = northwards({ points: minutes * 2 + 1, kmh: 5, everySeconds: 30 });
+    const path = northwards({
+      points: minutes * 2 + 1,
+      kmh: 5,
+      everySeconds: 30,
+    });
     for (const [index, { lat, lon }] of path.slice(1).entries()) {
       await page.clock.fastForward(30_000);
-      await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy: 5 });
+      await page
+        .context()
+        .setGeolocation({ latitude: lat, longitude: lon, accuracy: 5 });
       await expect(points).toHaveText(new RegExp(`^${index + 2}\\D`));
     }
   }
 
-  test('acceptance 3: a five-minute walk shows the banner and a growing distance, and is saved to a stage', async ({ page }) => {
+  test('acceptance 3: a five-minute walk shows the banner and a growing distance, and is saved to a stage', async ({
+    page,
+  }) => {
     await seed(page, [aTrip()]);
     await page.clock.install();
     await page.goto('/');
     await shown(page, 'dashboard-start-tracking').click();
-    await expect(shown(page, 'tracking-banner')).toContainText(/Recording\D*0\skm/);
+    await expect(shown(page, 'tracking-banner')).toContainText(
+      /Recording\D*0\skm/
+    );
     await expect(shown(page, 'tracking-foreground')).toBeVisible();
 
     await walk(page, 5);
@@ -61,7 +75,9 @@ test.describe('with location allowed', () => {
     await expect(shown(page, 'tracking-banner')).toHaveCount(0);
   });
 
-  test('with no trip it creates one, and after a reload the recording is back, paused', async ({ page }) => {
+  test('with no trip it creates one, and after a reload the recording is back, paused', async ({
+    page,
+  }) => {
     await page.clock.install();
     await page.goto('/');
     await shown(page, 'dashboard-start-tracking').click();
@@ -72,14 +88,19 @@ test.describe('with location allowed', () => {
     await walk(page, 1);
 
     await page.reload();
-    await expect(shown(page, 'tracking-banner')).toContainText(/Recording paused.*0\.08\skm/);
+    await expect(shown(page, 'tracking-banner')).toContainText(
+      /Recording paused.*0\.08\skm/
+    );
     await expect(shown(page, 'tracking-interrupted')).toBeVisible();
     await shown(page, 'tracking-resume').click();
     await expect(shown(page, 'tracking-points')).toHaveText(/^4\D/);
   });
 });
 
-test('acceptance 4: with location denied there is an explanation, a link, and no track', async ({ page, context }) => {
+test('acceptance 4: with location denied there is an explanation, a link, and no track', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions([]);
   await seed(page, [aTrip()]);
   await page.goto('/');
@@ -93,8 +114,14 @@ test('acceptance 4: with location denied there is an explanation, a link, and no
   await expect(shown(page, 'tracking-banner')).toHaveCount(0);
 });
 
-test('acceptance 5: a file of 1,200 points is previewed and attached to the chosen stage, and exports as the same distance', async ({ page }) => {
-  await seed(page, [aTrip(), aStage({ fromName: 'Bergen', distanceKm: 5 }), aPlace()]);
+test('acceptance 5: a file of 1,200 points is previewed and attached to the chosen stage, and exports as the same distance', async ({
+  page,
+}) => {
+  await seed(page, [
+    aTrip(),
+    aStage({ fromName: 'Bergen', distanceKm: 5 }),
+    aPlace(),
+  ]);
   await openImport(page);
   await chooseFile(page, trackFile(northwards({ points: 1200 })));
   await expect(shown(page, 'gpx-import-distance')).toContainText(/24\skm/);
@@ -110,21 +137,27 @@ test('acceptance 5: a file of 1,200 points is previewed and attached to the chos
   await shown(page, 'trip-detail-menu').click();
   const download = page.waitForEvent('download');
   await shown(page, 'trip-detail-export-gpx').click();
-  expect(inspectGpx(readFileSync(await (await download).path()))).toMatchObject({
-    name: 'Bergen',
-    pointsRead: 1200,
-    km: 23.98,
-    waypoints: 1,
-  });
+  expect(inspectGpx(readFileSync(await (await download).path()))).toMatchObject(
+    {
+      name: 'Bergen',
+      pointsRead: 1200,
+      km: 23.98,
+      waypoints: 1,
+    }
+  );
 });
 
 test('acceptance 6: a text file renamed .gpx is refused', async ({ page }) => {
   await openImport(page);
   await chooseFile(page, 'Shopping list: gas, bread');
-  await expect(shown(page, 'gpx-import-refusal')).toContainText('Not a readable GPX track');
+  await expect(shown(page, 'gpx-import-refusal')).toContainText(
+    'Not a readable GPX track'
+  );
 });
 
-test('the largest file can be cancelled, and being longer than a stage, attaches to the trip', async ({ page }) => {
+test('the largest file can be cancelled, and being longer than a stage, attaches to the trip', async ({
+  page,
+}) => {
   const file = trackFile(windingRoad(200_000));
   await seed(page, [aTrip()]);
   await openImport(page);

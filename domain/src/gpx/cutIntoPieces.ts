@@ -1,17 +1,18 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
-import type { Work } from '../slices/index.ts';
-
 const PIECE_BYTES = 32 * 1024;
 const ROOT_TAG = /<([\w.-]{1,64}:)?gpx[\s>/]/;
 export const POINT_ELEMENTS = ['trkpt', 'rtept', 'wpt'];
 
-export interface Pieces {
+export interface GpxText {
   /** The namespace prefix of the GPX elements, with its colon. */
   prefix: string;
-  /** The text, cut only in front of points, so that each piece parses alone. */
-  pieces: string[];
+  /**
+   * The text, cut only in front of points, so that each piece parses alone.
+   * Each call decodes it anew, which spares holding all of it.
+   */
+  pieces(): Iterable<{ piece: string; progress: number }>;
 }
 
 /** Finds tags outside comments and CDATA, in a text that arrives in parts. */
@@ -39,40 +40,39 @@ function createScanner(tags: string[]) {
   };
 }
 
-/** Gives nothing for a file that does not open like GPX. */
-export function* cutIntoPieces(bytes: Uint8Array): Work<Pieces | undefined> {
-  const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8' });
-  // The one label that a file can declare and no decoder accepts.
-  if (encoding === 'replacement') return undefined;
+function* cut(bytes: Uint8Array, encoding: string, prefix: string) {
   const decoder = new TextDecoder(encoding);
-  const decodeFrom = (start: number) =>
-    decoder.decode(bytes.subarray(start, start + PIECE_BYTES), {
-      stream: start + PIECE_BYTES < bytes.length,
-    });
-
-  let unscanned = decodeFrom(0);
-  const root = ROOT_TAG.exec(unscanned);
-  if (!root) return undefined;
-  const prefix = root[1] ?? '';
   const findLastPoint = createScanner(
     POINT_ELEMENTS.map((name) => `<${prefix}${name}`)
   );
-
-  const pieces: string[] = [];
   let open = '';
-  for (let start = PIECE_BYTES; start < bytes.length; start += PIECE_BYTES) {
+  let unscanned = '';
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    unscanned += decoder.decode(bytes.subarray(start, start + PIECE_BYTES), {
+      stream: true,
+    });
     // A part that ends on `>` splits neither a tag nor a comment's delimiter.
     const partEnd = unscanned.lastIndexOf('>') + 1 || unscanned.length;
     const part = unscanned.slice(0, partEnd);
-    const cut = findLastPoint(part);
-    if (cut < 0) open += part;
-    else {
-      pieces.push(open + part.slice(0, cut));
-      open = part.slice(cut);
-    }
-    unscanned = unscanned.slice(partEnd) + decodeFrom(start);
-    yield;
+    unscanned = unscanned.slice(partEnd);
+    const at = findLastPoint(part);
+    const piece = at < 0 ? '' : open + part.slice(0, at);
+    open = at < 0 ? open + part : part.slice(at);
+    yield { piece, progress: start / bytes.length };
   }
-  pieces.push(open + unscanned);
-  return { prefix, pieces };
+  yield { piece: open + unscanned, progress: 1 };
+}
+
+/** Gives nothing for a file that does not open like GPX. */
+export function cutIntoPieces(bytes: Uint8Array): GpxText | undefined {
+  const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8' });
+  // The one label that a file can declare and no decoder accepts.
+  if (encoding === 'replacement') return undefined;
+  const start = new TextDecoder(encoding).decode(
+    bytes.subarray(0, PIECE_BYTES)
+  );
+  const root = ROOT_TAG.exec(start);
+  if (!root) return undefined;
+  const prefix = root[1] ?? '';
+  return { prefix, pieces: () => cut(bytes, encoding, prefix) };
 }

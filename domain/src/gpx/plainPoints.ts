@@ -32,7 +32,9 @@ export function takePlainPoints(
   let start = 0;
   while (piece.startsWith(opening, start)) {
     let end = piece.indexOf('>', start);
-    const attributes = plainAttributes(piece.slice(start + opening.length, end));
+    const attributes = plainAttributes(
+      piece.slice(start + opening.length, end)
+    );
     if (end < 0 || !attributes) break;
 
     let inner = '';

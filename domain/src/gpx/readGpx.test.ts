@@ -125,7 +125,9 @@ test('a long file reads the same whatever lies where it is cut', () => {
 });
 
 test('a long file reads the same however its points are spelled', () => {
-  const plain = trackFile(windingRoad(2000).map(({ lat, lon }) => ({ lat, lon })));
+  const plain = trackFile(
+    windingRoad(2000).map(({ lat, lon }) => ({ lat, lon }))
+  );
   for (const respelled of [
     plain.replace(/(lat=".*?") (lon=".*?")/g, '$2 $1'),
     plain.replaceAll('></trkpt>', ' />'),
@@ -139,7 +141,10 @@ test('a long file reads the same however its points are spelled', () => {
 test('a point left open in the middle of a long file is damage', () => {
   const file = trackFile(windingRoad(2000));
   const at = file.indexOf('</trkpt>', file.length / 2);
-  expect(read(file.slice(0, at) + file.slice(at + '</trkpt>'.length))).toEqual({ ok: false, refusal: 'damaged' });
+  expect(read(file.slice(0, at) + file.slice(at + '</trkpt>'.length))).toEqual({
+    ok: false,
+    refusal: 'damaged',
+  });
 });
 
 describe('the name', () => {

@@ -6,7 +6,7 @@ import {
   type TrackPoint,
 } from '../gps/index.ts';
 import type { Work } from '../slices/index.ts';
-import { cutIntoPieces, type Pieces } from './cutIntoPieces.ts';
+import { cutIntoPieces, type GpxText } from './cutIntoPieces.ts';
 import { createCollector, type GpxContents } from './gpxContents.ts';
 import { MAX_GPX_BYTES, MAX_GPX_POINTS, type GpxRefusal } from './limits.ts';
 
@@ -29,37 +29,39 @@ const refuse = (refusal: GpxRefusal): GpxReading => ({ ok: false, refusal });
 const countPoints = (segments: Segment[]) =>
   segments.reduce((sum, segment) => sum + segment.length, 0);
 
-function* countTags({ prefix, pieces }: Pieces, name: string): Work<number> {
-  const tag = `<${prefix}${name}`;
+function countIn(text: string, tag: string): number {
   let count = 0;
-  for (const piece of pieces) {
-    for (
-      let at = piece.indexOf(tag);
-      at >= 0;
-      at = piece.indexOf(tag, at + 1)
-    ) {
-      count++;
-    }
-    yield;
+  for (let at = text.indexOf(tag); at >= 0; at = text.indexOf(tag, at + 1)) {
+    count++;
   }
   return count;
 }
 
-/** The parser forgives tags left open, so a file that was cut off would pass for a shorter track. */
-function isComplete({ prefix, pieces }: Pieces): boolean {
-  return pieces[pieces.length - 1].includes(`</${prefix}gpx`);
+/** Far quicker than parsing, and so are its refusals. */
+function* survey({ prefix, pieces }: GpxText): Work<GpxRefusal | undefined> {
+  let trackPoints = 0;
+  let routePoints = 0;
+  let lastPiece = '';
+  for (const { piece } of pieces()) {
+    trackPoints += countIn(piece, `<${prefix}trkpt`);
+    if (trackPoints === 0) routePoints += countIn(piece, `<${prefix}rtept`);
+    lastPiece = piece;
+    yield;
+  }
+  if ((trackPoints || routePoints) > MAX_GPX_POINTS) return 'tooManyPoints';
+  // The parser forgives tags left open, so a file that was cut off would pass for a shorter track.
+  return lastPiece.includes(`</${prefix}gpx`) ? undefined : 'damaged';
 }
 
-function* parse({ prefix, pieces }: Pieces): Work<GpxContents | undefined> {
+function* parse({ prefix, pieces }: GpxText): Work<GpxContents | undefined> {
   const collector = createCollector(prefix);
-  for (let index = 0; index < pieces.length; index++) {
+  for (const { piece, progress } of pieces()) {
     try {
-      collector.add(pieces[index]);
+      collector.add(piece);
     } catch {
       return undefined;
     }
-    pieces[index] = '';
-    yield (PARSED * index) / pieces.length;
+    yield PARSED * progress;
   }
   return collector.contents;
 }
@@ -67,13 +69,10 @@ function* parse({ prefix, pieces }: Pieces): Work<GpxContents | undefined> {
 /** Reads a file's tracks, or else its routes, as one filtered track. */
 export function* readGpx(bytes: Uint8Array): Work<GpxReading> {
   if (bytes.length > MAX_GPX_BYTES) return refuse('tooLarge');
-  const text = yield* cutIntoPieces(bytes);
+  const text = cutIntoPieces(bytes);
   if (!text) return refuse('notGpx');
-  if (!isComplete(text)) return refuse('damaged');
-  // Counting is far quicker than parsing, and so is the refusal.
-  const pointTags =
-    (yield* countTags(text, 'trkpt')) || (yield* countTags(text, 'rtept'));
-  if (pointTags > MAX_GPX_POINTS) return refuse('tooManyPoints');
+  const refusal = yield* survey(text);
+  if (refusal) return refuse(refusal);
 
   const contents = yield* parse(text);
   if (!contents) return refuse('damaged');

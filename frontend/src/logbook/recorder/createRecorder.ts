@@ -59,7 +59,7 @@ export function createRecorder(
   const current = () => state.getState().recording;
   const isRunning = () => current()?.runningSince !== undefined;
   let queue: Promise<unknown> = Promise.resolve();
-  let writtenAt = 0;
+  let writtenUntil = 0;
 
   async function load() {
     const [text] = await storage.getMany([HEAD_KEY]);
@@ -77,7 +77,9 @@ export function createRecorder(
   }
 
   /** The phone's calls overlap with each other and with the user's, so all take turns. */
-  function inTurn<Args extends unknown[]>(work: (...args: Args) => Promise<void>) {
+  function inTurn<Args extends unknown[]>(
+    work: (...args: Args) => Promise<void>
+  ) {
     return (...args: Args): Promise<void> => {
       const result = queue.then(async () => {
         if (!state.getState().isLoaded) await load();
@@ -89,7 +91,7 @@ export function createRecorder(
   }
 
   async function write(recording: Recording) {
-    writtenAt = now();
+    writtenUntil = recording.newestFix?.time ?? 0;
     state.setState({
       recording: await writeRecording(storage, recording),
       isBehind: false,
@@ -144,7 +146,8 @@ export function createRecorder(
       const lastSignOfLife = recording?.newestFix?.receivedAt;
       await halt(lastSignOfLife ?? recording?.runningSince, true);
       const isSaved =
-        recording && (await store.transact((tx) => isSavedAlready(tx, recording)));
+        recording &&
+        (await store.transact((tx) => isSavedAlready(tx, recording)));
       await (isSaved ? erase(current()!) : mark());
     }),
 
@@ -167,7 +170,9 @@ export function createRecorder(
       // The phone revives a task that was registered when the app was killed.
       if (!isRunning()) return source.stop();
       const recording = withFixes(current()!, fixes, now());
-      if (Math.abs(now() - writtenAt) < WRITE_EVERY_MS) {
+      // By the fixes' own times, as one batch can hold minutes of them.
+      const unwrittenMs = (recording.newestFix?.time ?? 0) - writtenUntil;
+      if (Math.abs(unwrittenMs) < WRITE_EVERY_MS) {
         state.setState({ recording });
       } else await writeOrWait(recording);
     }),
@@ -177,7 +182,9 @@ export function createRecorder(
       await halt();
       const stopped = current();
       if (!stopped) return;
-      const packed = await runInSlices(packParts(await readParts(storage, stopped)));
+      const packed = await runInSlices(
+        packParts(await readParts(storage, stopped))
+      );
       const { tripId } = destination;
       // Ids never move between trips, as a deleted trip's are void for ever.
       if (tripId !== stopped.tripId) {

@@ -22,7 +22,10 @@ const disk = (entries: [string, string][] = []) =>
 
 async function launch(storage = disk()) {
   const logbook = await openLogbook(storage, { now: () => now });
-  const source = { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) };
+  const source = {
+    start: jest.fn(async () => {}),
+    stop: jest.fn(async () => {}),
+  };
   const recorder = createRecorder(logbook, source);
   await recorder.restore();
   return {
@@ -42,7 +45,10 @@ async function launch(storage = disk()) {
 
 async function started() {
   const app = await launch();
-  await app.logbook.commit([aTrip({ status: 'finished' }), aStage({ order: 4 })]);
+  await app.logbook.commit([
+    aTrip({ status: 'finished' }),
+    aStage({ order: 4 }),
+  ]);
   await app.start({ tripId: 'trip' }, NOTICE);
   return app;
 }
@@ -102,7 +108,12 @@ test('counts neither distance nor time across a pause', async () => {
 
   await app.save(NEW_STAGE);
   const stages = await app.logbook.read.tripRecords('stage', 'trip');
-  expect(stages[1]).toMatchObject({ ...NEW_STAGE.stage, distanceKm: 0.4, order: 5, date: '2026-07-14' });
+  expect(stages[1]).toMatchObject({
+    ...NEW_STAGE.stage,
+    distanceKm: 0.4,
+    order: 5,
+    date: '2026-07-14',
+  });
 });
 
 test('what it rewrites stays small however long the drive', async () => {
@@ -121,7 +132,9 @@ test('a full disk is shown, and loses nothing once there is room', async () => {
 
   isFull = false;
   await app.save(NEW_STAGE);
-  expect(await app.logbook.read.tripRecords('track', 'trip')).toMatchObject([{ pointCount: 600 }]);
+  expect(await app.logbook.read.tripRecords('track', 'trip')).toMatchObject([
+    { pointCount: 600 },
+  ]);
 });
 
 test('a kill right after saving does not bring the recording back', async () => {
@@ -134,19 +147,24 @@ test('a kill right after saving does not bring the recording back', async () => 
 
   const revived = await launch(app.storage);
   expect(revived.recording()).toBeUndefined();
-  expect(await revived.logbook.read.tripRecords('track', 'trip')).toMatchObject([{ state: 'saved' }]);
+  expect(await revived.logbook.read.tripRecords('track', 'trip')).toMatchObject(
+    [{ state: 'saved' }]
+  );
 });
 
 test('a start that the phone refuses leaves no recording and no trip', async () => {
   const app = await launch();
   app.source.start.mockRejectedValueOnce(new Error('Refused'));
-  await expect(app.start({ tripId: 'new', newTripTitle: 'New' }, NOTICE)).rejects.toThrow();
+  await expect(
+    app.start({ tripId: 'new', newTripTitle: 'New' }, NOTICE)
+  ).rejects.toThrow();
   expect([app.recording(), app.logbook.read.trips()]).toEqual([undefined, []]);
 });
 
 test("records although the phone's clock is ahead, and past a fix from the future", async () => {
   const app = await started();
-  const shifted = (fixes: Fix[], ms: number) => fixes.map((fix) => ({ ...fix, time: fix.time + ms }));
+  const shifted = (fixes: Fix[], ms: number) =>
+    fixes.map((fix) => ({ ...fix, time: fix.time + ms }));
   now += 60_000;
   await app.addFixes(shifted(road.slice(0, 10), -600_000));
   await app.addFixes(shifted([road[10]], 1e10));
@@ -160,5 +178,7 @@ test('an unreadable recording is set aside, not overwritten', async () => {
   const revived = await launch(app.storage);
   expect(revived.recording()).toBeUndefined();
   expect([...app.storage.values.values()]).toContain('{"id":');
-  expect(revived.logbook.read.trip('trip')).toMatchObject({ status: 'finished' });
+  expect(revived.logbook.read.trip('trip')).toMatchObject({
+    status: 'finished',
+  });
 });

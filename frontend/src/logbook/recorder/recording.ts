@@ -115,5 +115,13 @@ export function withFixes(
     lineStride *= 2;
   }
   const tail = recording.tail.concat(kept);
-  return { ...recording, newestFix, filter, pointCount, tail, line, lineStride };
+  return {
+    ...recording,
+    newestFix,
+    filter,
+    pointCount,
+    tail,
+    line,
+    lineStride,
+  };
 }

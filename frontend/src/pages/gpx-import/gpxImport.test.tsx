@@ -6,7 +6,11 @@ import { press } from '@testing/user';
 
 import { logbook } from '@/logbook';
 
-import { northwards, pointTags, trackFile } from '../../../../domain/testing/gpxFiles';
+import {
+  northwards,
+  pointTags,
+  trackFile,
+} from '../../../../domain/testing/gpxFiles';
 
 beforeEach(eraseFiles);
 
@@ -19,14 +23,22 @@ test('stores a file only when confirmed, in the trip of its dates, and exports i
   const tripId = 'summer';
   await renderApp([
     aTrip(),
-    aTrip({ id: tripId, title: 'Summer', startDate: '2026-07-01', endDate: '2026-07-31', status: 'finished' }),
+    aTrip({
+      id: tripId,
+      title: 'Summer',
+      startDate: '2026-07-01',
+      endDate: '2026-07-31',
+      status: 'finished',
+    }),
     aPlace({ tripId, title: 'A & B' }),
     anAccommodation({ tripId, lat: 60, lon: 5, bookingRef: 'SECRET' }),
   ]);
   const road = northwards({ points: 51 });
   const waypoint = pointTags([road[0]], 'wpt');
   await press('dashboard-import-gpx');
-  await pick(trackFile([road[0], ...road]).replace('<trk>', `${waypoint}<trk>`));
+  await pick(
+    trackFile([road[0], ...road]).replace('<trk>', `${waypoint}<trk>`)
+  );
 
   await screen.findByText(/^1 point was filtered out/);
   screen.getByText('1 waypoint is left out.');
@@ -34,7 +46,9 @@ test('stores a file only when confirmed, in the trip of its dates, and exports i
 
   await press('gpx-import-save');
   await screen.findByTestId('trip-detail');
-  expect(await logbook.read.allRecords('stage')).toMatchObject([{ tripId, distanceKm: 1 }]);
+  expect(await logbook.read.allRecords('stage')).toMatchObject([
+    { tripId, distanceKm: 1 },
+  ]);
 
   await press('trip-detail-menu');
   await press('trip-detail-export-gpx');
@@ -50,7 +64,9 @@ test('reads UTF-16 on a phone, and names the limit of a file that is too large',
   await renderApp();
   await press('dashboard-import-gpx');
   const text = `\uFEFF${trackFile(northwards({ points: 2 })).replace('<trk>', '<trk><name>Ёлочка</name>')}`;
-  await pick(new Uint8Array(Uint16Array.from(text, (unit) => unit.charCodeAt(0)).buffer));
+  await pick(
+    new Uint8Array(Uint16Array.from(text, (unit) => unit.charCodeAt(0)).buffer)
+  );
   await screen.findByText('Ёлочка');
 
   await pick(new Uint8Array(21 * 1024 * 1024));

@@ -24,7 +24,12 @@ function locations() {
   const from = { lat: 48, lon: 11, time: Date.now() + 1000 };
   return northwards({ points: 101, kmh: 6, everySeconds: 3, from }).map(
     ({ lat, lon, time }) => ({
-      coords: { latitude: lat, longitude: lon, altitude: null, accuracy: 5 as number | null },
+      coords: {
+        latitude: lat,
+        longitude: lon,
+        altitude: null,
+        accuracy: 5 as number | null,
+      },
       timestamp: time! + 0.25,
     })
   );
@@ -57,15 +62,25 @@ test('acceptance 3: batched, repeated and late fixes, and a restart, end as one 
   await renderApp([aTrip(), aStage({ fromName: 'Bergen', distanceKm: 99 })]);
   await startTracking();
   expect([...phone.tasks.values()]).toMatchObject([
-    { accuracy: 5, pausesUpdatesAutomatically: false, foregroundService: { notificationTitle: 'Recording your route' } },
+    {
+      accuracy: 5,
+      pausesUpdatesAutomatically: false,
+      foregroundService: { notificationTitle: 'Recording your route' },
+    },
   ]);
   // Android's service posts the notification itself.
   expect(notifications.status).toBe('granted');
   expect(notifications.presented.size).toBe(Platform.OS === 'ios' ? 1 : 0);
   await expectText('tracking-signal', /Waiting for the first GPS position/);
 
-  const cached = { coords: { ...path[0].coords, latitude: 47.99 }, timestamp: Date.now() - 3_600_000 };
-  const invalid = { coords: { ...path[0].coords, latitude: 47.9999, accuracy: null }, timestamp: path[0].timestamp - 1 };
+  const cached = {
+    coords: { ...path[0].coords, latitude: 47.99 },
+    timestamp: Date.now() - 3_600_000,
+  };
+  const invalid = {
+    coords: { ...path[0].coords, latitude: 47.9999, accuracy: null },
+    timestamp: path[0].timestamp - 1,
+  };
   await deliver([cached, invalid, path[0]]);
   await deliver(path.slice(1, 21).reverse(), path.slice(15, 31));
   await deliver([path[7]]);
@@ -96,7 +111,9 @@ test('acceptance 3: batched, repeated and late fixes, and a restart, end as one 
   await press('tracking-save');
   await screen.findByTestId('trip-detail');
   const tracks = await logbook.read.tripRecords('track', 'trip');
-  expect(tracks).toMatchObject([{ state: 'saved', source: 'recorded', distanceKm: 0.4, pointCount: 82 }]);
+  expect(tracks).toMatchObject([
+    { state: 'saved', source: 'recorded', distanceKm: 0.4, pointCount: 82 },
+  ]);
   expect(await logbook.read.tripRecords('stage', 'trip')).toMatchObject([
     { fromName: 'Bergen', trackId: tracks[0].id, distanceKm: 0.4 },
   ]);
@@ -108,20 +125,28 @@ test.each([
   ['denied', { answer: 'denied' }, /may not use your position/],
   ['approximate', { answer: 'approximate' }, /approximate position/],
   ['switched off', { servicesEnabled: false }, /switched off/],
-])('acceptance 4: location %s gives an explanation, a settings link and no track', async (_, settings, explanation) => {
-  const openers = [jest.spyOn(Linking, 'openSettings'), jest.spyOn(Linking, 'sendIntent')];
-  openers.forEach((opener) => opener.mockClear().mockResolvedValue());
-  Object.assign(phone, settings);
-  await renderApp([aTrip()]);
-  await press('dashboard-start-tracking');
+])(
+  'acceptance 4: location %s gives an explanation, a settings link and no track',
+  async (_, settings, explanation) => {
+    const openers = [
+      jest.spyOn(Linking, 'openSettings'),
+      jest.spyOn(Linking, 'sendIntent'),
+    ];
+    openers.forEach((opener) => opener.mockClear().mockResolvedValue());
+    Object.assign(phone, settings);
+    await renderApp([aTrip()]);
+    await press('dashboard-start-tracking');
 
-  await expectText('tracking-problem', explanation);
-  await press('tracking-problem-action');
-  expect(openers.flatMap(({ mock }) => mock.calls as unknown[])).toHaveLength(1);
-  expect(phone.tasks.size).toBe(0);
-  expect(await logbook.read.tripRecords('track', 'trip')).toEqual([]);
-  expect(screen.queryByTestId('tracking-banner')).toBeNull();
-});
+    await expectText('tracking-problem', explanation);
+    await press('tracking-problem-action');
+    expect(openers.flatMap(({ mock }) => mock.calls as unknown[])).toHaveLength(
+      1
+    );
+    expect(phone.tasks.size).toBe(0);
+    expect(await logbook.read.tripRecords('track', 'trip')).toEqual([]);
+    expect(screen.queryByTestId('tracking-banner')).toBeNull();
+  }
+);
 
 test('records with notifications refused, and shows no figures or map once the trip locks', async () => {
   notifications.answer = 'denied';
@@ -150,5 +175,7 @@ test('a recording whose trip was deleted is saved to a new trip', async () => {
   await type('tracking-trip-title', 'Rescued');
   await press('tracking-save');
   await screen.findByTestId('trip-detail');
-  expect(logbook.read.trips()).toMatchObject([{ title: 'Rescued', summary: { distanceKm: 0.1 } }]);
+  expect(logbook.read.trips()).toMatchObject([
+    { title: 'Rescued', summary: { distanceKm: 0.1 } },
+  ]);
 });

@@ -71,7 +71,11 @@ export function RecordingScreen({
       <RecordingStats figures={figures} />
       <MapView
         lines={figures.lines}
- pins={figures.tip && [{ ...figures.tip, id: 'tip', title: t('latestPosition') }]}
+        pins={
+          figures.tip && [
+            { ...figures.tip, id: 'tip', title: t('latestPosition') },
+          ]
+        }
         className="min-h-60 grow rounded-card"
         testID="tracking-map"
       />
