@@ -2,6 +2,7 @@ const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const { buildSync, transformSync } = require('esbuild');
+const { feature } = require('topojson-client');
 
 const MAP = join(__dirname, '../src/shared/map');
 const OUTPUT = join(MAP, 'generated/pageHtml.js');
@@ -12,15 +13,35 @@ const POLICY =
 
 const read = (path) => readFileSync(path, 'utf8');
 
-function script() {
-  const { type, transform, arcs, objects } = JSON.parse(
+/** Each mainland and island apart and with its extent, so that the page can draw just those in view. */
+function landMasses() {
+  const world = JSON.parse(
     read(require.resolve('world-atlas/countries-50m.json'))
   );
-  const { countries } = objects;
-  const world = { type, transform, arcs, objects: { countries } };
+  const geometries = world.objects.countries.geometries
+    .flatMap(({ type, arcs }) => (type === 'Polygon' ? [arcs] : arcs))
+    .map((arcs) => {
+      const polygon = { type: 'Polygon', arcs };
+      const [coast] = feature(world, polygon).geometry.coordinates;
+      const [lons, lats] = [0, 1].map((axis) =>
+        coast.map((point) => point[axis])
+      );
+      const bbox = [
+        ...[lons, lats].map((values) => Math.floor(Math.min(...values))),
+        ...[lons, lats].map((values) => Math.ceil(Math.max(...values))),
+      ];
+      return { ...polygon, bbox };
+    });
+  return {
+    ...world,
+    objects: { land: { type: 'GeometryCollection', geometries } },
+  };
+}
+
+function script() {
   const { outputFiles } = buildSync({
     entryPoints: [join(MAP, 'page/main.ts')],
-    define: { COUNTRIES_JSON: JSON.stringify(JSON.stringify(world)) },
+    define: { LAND_JSON: JSON.stringify(JSON.stringify(landMasses())) },
     bundle: true,
     minify: true,
     target: 'es2019',
