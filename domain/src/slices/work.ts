@@ -6,7 +6,7 @@ export interface SliceOptions {
   onProgress?: (fraction: number) => void;
 }
 
-const SLICE_MS = 16;
+const SLICE_MS = 12;
 
 export function runAtOnce<Result>(work: Work<Result>): Result {
   for (;;) {

@@ -1,8 +1,11 @@
 import { recorder } from '@/logbook/recorder';
+import { fixSource } from '@/shared/location';
 
-/** A recording outlives the interface, so there is nothing to stop. */
 export function startRecorder(): () => void {
   // If the storage fails now, the recorder reads it again at its next use.
   recorder.restore().catch(() => {});
-  return () => {};
+  return () => {
+    // On a phone the recording outlives the interface; in a browser, another window has taken over.
+    if (!fixSource.runsInBackground) recorder.release().catch(() => {});
+  };
 }

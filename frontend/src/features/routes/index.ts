@@ -3,7 +3,7 @@ export {
   obviousTrip,
   takesRecordings,
   takesTracks,
-  tripAround,
+  tripIdForTrack,
 } from './model/tripChoices';
 export { useAttempt } from './model/useAttempt';
 export { useDestination } from './model/useDestination';

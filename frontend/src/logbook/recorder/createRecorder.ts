@@ -199,6 +199,12 @@ export function createRecorder(
       await erase(recording);
     }),
 
+    /** For a window that hands the storage to another: it stops without writing, and forgets what it knew. */
+    release: inTurn(async () => {
+      await source.stop();
+      state.setState({}, true);
+    }),
+
     discard: inTurn(async () => {
       await source.stop();
       const recording = current();

@@ -1,6 +1,7 @@
 import type { PackedTrack } from '@camper/domain/gps';
 
 import { deviceLogbook } from '../instance';
+import type { Recorder } from './createRecorder';
 import { deviceRecorder } from './instance';
 import { saveTrack, type TrackDestination } from './saveTrack';
 
@@ -14,9 +15,7 @@ export { listenForFixes } from './instance';
 export { elapsedMs } from './recording';
 export { fitsStage, type TrackDestination, type TripChoice } from './saveTrack';
 
-const { restore, start, pause, resume, save, discard } = deviceRecorder;
-
-export const recorder = { restore, start, pause, resume, save, discard };
+export const recorder: Omit<Recorder, 'state' | 'addFixes'> = deviceRecorder;
 
 export function saveImportedTrack(
   { packed, name }: { packed: PackedTrack; name?: string },

@@ -96,6 +96,18 @@ test('an interface that starts again in the same run leaves it running', async (
   expect(app.recording()?.runningSince).toBe(DEPARTURE);
 });
 
+test('a window that hands over stops, and later sees what the other one did', async () => {
+  const first = await started();
+  await first.drive(road.slice(0, 20));
+  first.source.stop.mockClear();
+  await first.release();
+  expect(first.source.stop).toHaveBeenCalled();
+
+  await (await launch(first.storage)).discard();
+  await first.restore();
+  expect(first.recording()).toBeUndefined();
+});
+
 test('counts neither distance nor time across a pause', async () => {
   const app = await started();
   await app.drive(road.slice(0, 11));

@@ -1,6 +1,7 @@
 import { localDay } from '@camper/domain/days';
 import { type PackedTrack, trackRecords } from '@camper/domain/gps';
 import { MAX_STAGE_KM, type Track } from '@camper/domain/records';
+import { nextStageOrder } from '@camper/domain/stages';
 
 import type { Logbook } from '../createLogbook';
 import { liveRecord, liveRecords, recordBucket } from '../store/buckets';
@@ -42,7 +43,10 @@ export async function saveTrack(
   const { track, chunks } = trackRecords(packed, { ...identity, tripId });
   const startDate = dayOf(track.startedAt);
   const changes = [
-    ...newTripChanges(destination, { startDate, endDate: dayOf(track.endedAt) }),
+    ...newTripChanges(destination, {
+      startDate,
+      endDate: dayOf(track.endedAt),
+    }),
     ...chunks.map((chunk) => put('trackchunk', chunk)),
     put('track', track),
   ];
@@ -50,7 +54,6 @@ export async function saveTrack(
   if (stage && fitsStage(track.distanceKm)) {
     const trips = await tx.open(recordBucket('trip', tripId));
     const stages = await tx.open(recordBucket('stage', tripId));
-    const orders = liveRecords(stages.rows()).map(({ order }) => order);
     // A chosen stage that was deleted meanwhile gives way to a new one.
     const linked = ('id' in stage && liveRecord(stages.get(stage.id))) || {
       ...stage,
@@ -60,7 +63,7 @@ export async function saveTrack(
         startDate ??
         liveRecord(trips.get(tripId))?.startDate ??
         localDay(new Date(logbook.now())),
-      order: Math.max(-1, ...orders) + 1,
+      order: nextStageOrder(liveRecords(stages.rows())),
     };
     const { id: trackId, distanceKm } = track;
     changes.push(put('stage', { ...linked, trackId, distanceKm }));

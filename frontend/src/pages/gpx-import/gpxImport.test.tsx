@@ -72,3 +72,24 @@ test('reads UTF-16 on a phone, and names the limit of a file that is too large',
   await pick(new Uint8Array(21 * 1024 * 1024));
   await screen.findByText(/The limit is 20\sMB/);
 });
+
+test("a file from outside every trip's dates becomes a new trip, named after its track", async () => {
+  await renderApp([aTrip({ startDate: '2020-01-01', endDate: '2020-01-09' })]);
+  await press('dashboard-import-gpx');
+  await pick(
+    trackFile(northwards({ points: 2 })).replace(
+      '<trk>',
+      '<trk><name>Lakes</name>'
+    )
+  );
+  await press('gpx-import-save');
+  await screen.findByTestId('trip-detail');
+  expect(logbook.read.trips()).toContainEqual(
+    expect.objectContaining({
+      trip: expect.objectContaining({
+        title: 'Lakes',
+        startDate: '2026-07-14',
+      }),
+    })
+  );
+});

@@ -2,6 +2,8 @@ import { localDay } from '@camper/domain/days';
 
 import { isOpenTrip, mayChange, type TripListing } from '@/logbook';
 
+import { NEW } from './useDestination';
+
 export const takesTracks = (trip: TripListing) =>
   !trip.locked && mayChange(trip.access, 'track');
 
@@ -24,16 +26,18 @@ export function obviousTrip(
   return [active, current].find(({ length }) => length === 1)?.[0];
 }
 
-export function tripAround(
+/** The id of the trip whose dates hold the track, else of one without dates, else `NEW`. */
+export function tripIdForTrack(
   trips: readonly TripListing[],
-  instant: string | undefined
-): TripListing | undefined {
-  if (!instant) return undefined;
-  const day = localDay(new Date(instant));
-  return trips
-    .filter(isOpenTrip)
-    .find(
-      ({ trip: { startDate, endDate = day } }) =>
-        startDate && startDate <= day && day <= endDate
-    );
+  startedAt: string | undefined
+): string | undefined {
+  if (!startedAt) return undefined;
+  const day = localDay(new Date(startedAt));
+  const open = trips.filter(isOpenTrip);
+  const around = open.find(
+    ({ trip: { startDate, endDate = day } }) =>
+      startDate && startDate <= day && day <= endDate
+  );
+  const undated = open.find(({ trip }) => !trip.startDate && !trip.endDate);
+  return (around ?? undated)?.id ?? NEW;
 }

@@ -11,7 +11,7 @@ export const NO_STAGE = ':none';
 
 interface Entries {
   trip?: string;
-  title: string;
+  title?: string;
   stage: string;
   fromName: string;
   toName: string;
@@ -21,12 +21,11 @@ interface Entries {
 export function useDestination(
   trips: readonly TripListing[],
   suggestedTripId: string | undefined,
-  distanceKm = 0
+  { distanceKm = 0, name = '' }: { distanceKm?: number; name?: string } = {}
 ) {
   const [newTripId] = useState(newId);
   const [wasSubmitted, setSubmitted] = useState(false);
   const [entries, setEntries] = useState<Entries>({
-    title: '',
     stage: NEW,
     fromName: '',
     toName: '',
@@ -36,14 +35,17 @@ export function useDestination(
   const trip = trips.find(({ id }) => id === wanted);
   const stages = useTripRecords('stage', trip?.id) ?? [];
   const stage = stages.find(({ id }) => id === entries.stage);
+  const title =
+    entries.title ?? name.slice(0, tripSchema.shape.title.maxLength!);
   const isTooLong = !fitsStage(distanceKm);
   const hasStage = !isTooLong && entries.stage !== NO_STAGE;
   const titleProblem = trip
     ? undefined
-    : tripSchema.shape.title.safeParse(entries.title).error?.issues[0].message;
+    : tripSchema.shape.title.safeParse(title).error?.issues[0].message;
 
   return {
     ...entries,
+    title,
     trips,
     stages,
     isTooLong,
@@ -64,7 +66,7 @@ export function useDestination(
       };
       return {
         tripId: trip?.id ?? newTripId,
-        newTripTitle: trip ? undefined : entries.title,
+        newTripTitle: trip ? undefined : title,
         stage: hasStage ? (stage ? { id: stage.id } : newStage) : undefined,
       };
     },

@@ -1,4 +1,5 @@
 import { MAX_STAGE_KM, stageSchema } from '@camper/domain/records';
+import { compareStages } from '@camper/domain/stages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,19 +36,15 @@ export function StageFields({ destination, testID }: StageFieldsProps) {
     );
   }
 
-  const existing = [...stages]
-    .sort(
-      (a, b) => Date.parse(a.date) - Date.parse(b.date) || a.order - b.order
-    )
-    .map((one) => {
-      const [ends, day] = [stageEnds(one), format.day(one.date)];
-      return {
-        value: one.id,
-        label: ends || day,
-        subtitle: ends ? day : undefined,
-        icon: 'road-variant' as const,
-      };
-    });
+  const existing = [...stages].sort(compareStages).map((one) => {
+    const [ends, day] = [stageEnds(one), format.day(one.date)];
+    return {
+      value: one.id,
+      label: ends || day,
+      subtitle: ends ? day : undefined,
+      icon: 'road-variant' as const,
+    };
+  });
   return (
     <>
       <ChoiceField

@@ -4,7 +4,7 @@ import {
   GpxPickScreen,
   GpxPreviewScreen,
   takesTracks,
-  tripAround,
+  tripIdForTrack,
   useAttempt,
   useDestination,
   useGpxFile,
@@ -25,8 +25,8 @@ export function GpxImportPage() {
   const open = trips.filter(takesTracks);
   const destination = useDestination(
     open,
-    tripId ?? tripAround(open, track?.packed.startedAt)?.id,
-    track?.packed.distanceKm
+    tripId ?? tripIdForTrack(open, track?.packed.startedAt),
+    { distanceKm: track?.packed.distanceKm, name: track?.name }
   );
   const attempt = useAttempt();
   const showSaved = useShowSavedTrack();

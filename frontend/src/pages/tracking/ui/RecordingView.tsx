@@ -45,7 +45,7 @@ export function RecordingView({
   const destination = useDestination(
     useTrips().filter(takesTracks),
     tripId,
-    figures?.distanceKm
+    figures
   );
   const attempt = useAttempt();
   const showSaved = useShowSavedTrack();
