@@ -4,6 +4,8 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
+  // Each test has a fresh browser, which would otherwise store the whole app again.
+  serviceWorkers: 'block' as const,
 };
 
 export const launchOptions = {

@@ -2,6 +2,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { logbook, NewerFormatError } from '@/logbook';
+import { prepareOfflineStart } from '@/shared/device/offlineStart';
 import { startI18n } from '@/shared/i18n';
 import { loadPreferences } from '@/shared/storage/preferences';
 
@@ -38,6 +39,7 @@ export function useStartUp(isActive: boolean) {
       stops = [startI18n, ...services].map((start) => start());
       setState(outcome);
       void hideAsync();
+      prepareOfflineStart();
     });
     return () => {
       stops?.forEach((stop) => stop());
