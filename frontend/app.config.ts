@@ -88,10 +88,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#161616' },
       },
     ],
-    [
-      'expo-build-properties',
-      { android: { usesCleartextTraffic: !!serverUrl?.startsWith('http:') } },
-    ],
+    // A server at home may speak plain HTTP; Settings warns when one is entered.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-camera',

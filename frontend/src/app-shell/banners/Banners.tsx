@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { sizes } from '@/shared/theme';
+import { WindowInsets } from '@/shared/ui/Overlay';
 
 import { DamageBanner } from './DamageBanner';
 import { RecordingBanner } from './RecordingBanner';
@@ -30,6 +31,7 @@ export function Banners({ children }: BannersProps) {
     >
       <View
         className="w-full gap-1 self-center px-4"
+        testID="shell-banners"
         style={{ maxWidth: sizes.column }}
         onLayout={({ nativeEvent }) =>
           setShowing(nativeEvent.layout.height > 0)
@@ -39,7 +41,9 @@ export function Banners({ children }: BannersProps) {
         <SyncBanners />
         <DamageBanner />
       </View>
-      <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
+      <WindowInsets value={insets}>
+        <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
+      </WindowInsets>
     </View>
   );
 }

@@ -2,14 +2,16 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { whileSystemScreenIsOpen } from '@/shared/device/systemScreen';
+import {
+  RECORDING_NOTICE,
+  showInForeground,
+} from '@/shared/notifications/showInForeground';
 
 import type { RecordingNotice } from './fixSourceTypes';
 
-const IDENTIFIER = 'recording';
-
 /** Android hides the location service's own notification without this, and asks only once a channel exists. */
 export async function askToNotify({ channelName }: RecordingNotice) {
-  await Notifications.setNotificationChannelAsync(IDENTIFIER, {
+  await Notifications.setNotificationChannelAsync(RECORDING_NOTICE, {
     name: channelName,
     importance: Notifications.AndroidImportance.LOW,
   });
@@ -18,21 +20,13 @@ export async function askToNotify({ channelName }: RecordingNotice) {
 
 export async function showNotice({ title, body }: RecordingNotice) {
   if (Platform.OS === 'android') return;
-  Notifications.setNotificationHandler({
-    handleNotification: async ({ request }) => ({
-      // The app's own banner says the same.
-      shouldShowBanner: request.identifier !== IDENTIFIER,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
-  });
+  showInForeground();
   await Notifications.scheduleNotificationAsync({
-    identifier: IDENTIFIER,
+    identifier: RECORDING_NOTICE,
     content: { title, body },
     trigger: null,
   });
 }
 
 export const dismissNotice = () =>
-  Notifications.dismissNotificationAsync(IDENTIFIER);
+  Notifications.dismissNotificationAsync(RECORDING_NOTICE);

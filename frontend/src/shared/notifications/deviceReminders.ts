@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import { whileSystemScreenIsOpen } from '@/shared/device/systemScreen';
 
+import { showInForeground } from './showInForeground';
 import type { DeviceReminders, Reminder } from './types';
 
 const CHANNEL = 'reminders';
@@ -75,15 +76,7 @@ export const deviceReminders: DeviceReminders = {
     await withdrawAllBut([...past, ...upcoming]);
     if (upcoming.length === 0) return;
 
-    // Without a handler, one that falls due while the app is open is dropped.
-    Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: false,
-        shouldSetBadge: false,
-      }),
-    });
+    showInForeground();
     await nameChannel(channelName);
     for (const reminder of upcoming) await schedule(reminder);
   },

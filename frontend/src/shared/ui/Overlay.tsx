@@ -9,10 +9,19 @@ import {
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import {
+  type EdgeInsets,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+
+import { useNeedsCover } from '@/shared/device/contentCover';
 
 /** Sheets and dialogs float above everything, so a screen that is locked or left sets this false. */
 export const OverlaysAllowed = createContext(true);
+
+/** The window's own insets, for where a banner has taken the top one from the screens. */
+export const WindowInsets = createContext<EdgeInsets | null>(null);
 
 interface OverlayProps {
   label: string;
@@ -30,6 +39,9 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     // On the web this would blur the opener, to which focus must return.
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
+  const screenInsets = useContext(SafeAreaInsetsContext);
+  const insets = useContext(WindowInsets) ?? screenInsets;
+  const needsCover = useNeedsCover() && Platform.OS === 'ios';
   if (!useContext(OverlaysAllowed)) return null;
 
   const layer = (
@@ -49,8 +61,11 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
         pointerEvents="box-none"
         style={fill}
       >
-        {children}
+        <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
       </KeyboardAvoidingView>
+      {needsCover && (
+        <View className="absolute inset-0 bg-page" testID="overlay-cover" />
+      )}
     </GestureHandlerRootView>
   );
 

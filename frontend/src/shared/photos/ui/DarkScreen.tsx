@@ -17,7 +17,17 @@ interface DarkScreenProps {
 }
 
 /** The black full screen that the viewer and the camera share. */
-export function DarkScreen({
+export function DarkScreen(props: DarkScreenProps) {
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <StatusBar style="light" />
+      <Content {...props} />
+    </Overlay>
+  );
+}
+
+// Apart, so that it reads the insets that hold inside the overlay.
+function Content({
   title,
   onClose,
   action,
@@ -27,40 +37,37 @@ export function DarkScreen({
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
-      <StatusBar style="light" />
-      <View
-        testID={testID}
-        className="flex-1 bg-black"
-        style={{
-          paddingTop: top,
-          paddingBottom: bottom,
-          paddingLeft: left,
-          paddingRight: right,
-        }}
-      >
-        <View className="min-h-14 flex-row items-center px-1">
-          <IconButton
-            icon="close"
-            tone="photoLight"
-            label={t('close')}
-            onPress={onClose}
-            testID={`${testID}-close`}
-          />
-          <Text
-            bold
-            tone="photoLight"
-            heading={2}
-            aria-live="polite"
-            className="flex-1 text-center"
-            testID={`${testID}-title`}
-          >
-            {title}
-          </Text>
-          <View className="w-11">{action}</View>
-        </View>
-        {children}
+    <View
+      testID={testID}
+      className="flex-1 bg-black"
+      style={{
+        paddingTop: top,
+        paddingBottom: bottom,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
+    >
+      <View className="min-h-14 flex-row items-center px-1">
+        <IconButton
+          icon="close"
+          tone="photoLight"
+          label={t('close')}
+          onPress={onClose}
+          testID={`${testID}-close`}
+        />
+        <Text
+          bold
+          tone="photoLight"
+          heading={2}
+          aria-live="polite"
+          className="flex-1 text-center"
+          testID={`${testID}-title`}
+        >
+          {title}
+        </Text>
+        <View className="w-11">{action}</View>
       </View>
-    </Overlay>
+      {children}
+    </View>
   );
 }
