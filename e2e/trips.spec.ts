@@ -115,3 +115,23 @@ test("errors come in the user's language, which Settings changes at once", async
     '80 Zeichen'
   );
 });
+
+test('a refused Save brings its error into view, and an addition shows in its section', async ({
+  page,
+}) => {
+  await seed(page, records.sampleLogbook());
+  await page.goto('/edit-accommodation/trip/harbour');
+  await shown(page, 'accommodation-editor-booking').click();
+  await shown(page, 'accommodation-editor-status-cancelled').click();
+  await shown(page, 'accommodation-editor-save').click();
+  await expect(
+    shown(page, 'accommodation-editor-refund-EUR-error')
+  ).toBeInViewport({ ratio: 1 });
+
+  await page.goto('/trip/trip');
+  await shown(page, 'trip-detail-add').click();
+  await shown(page, 'trip-detail-add-expense').click();
+  await shown(page, 'expense-editor-amount').fill('12.34');
+  await shown(page, 'expense-editor-save').click();
+  await expect(shown(page, 'trip-detail')).toContainText('€12.34');
+});

@@ -2,6 +2,7 @@ import { summariseAccommodations } from '../accommodations/index.ts';
 import { yearOf } from '../days/index.ts';
 import { type Totals, totalsByCurrency } from '../money/index.ts';
 import type { Accommodation, Expense, Stage, Track } from '../records/index.ts';
+import { unlinkedTracks } from '../stages/index.ts';
 
 export interface TripContent {
   accommodations: readonly Accommodation[];
@@ -27,16 +28,14 @@ function legsOf(
   { stages, tracks }: TripContent,
   tripStart: string | undefined
 ) {
-  const linked = new Set(stages.map(({ trackId }) => trackId));
-  const loose = tracks.filter(
-    ({ id, state }) => state === 'saved' && !linked.has(id)
-  );
   return [
     ...stages,
-    ...loose.map(({ startedAt, updatedAt, distanceKm }) => ({
-      date: startedAt ?? tripStart ?? updatedAt,
-      distanceKm,
-    })),
+    ...unlinkedTracks(tracks, stages).map(
+      ({ startedAt, updatedAt, distanceKm }) => ({
+        date: startedAt ?? tripStart ?? updatedAt,
+        distanceKm,
+      })
+    ),
   ];
 }
 

@@ -9,7 +9,7 @@ import { applyChanges, type Stamper } from './store/applyChanges';
 import { recordBucket, rowsById, tripIndex } from './store/buckets';
 import { type Change, CommitRefusal } from './store/changes';
 import { damageReports } from './store/damage';
-import { drafts } from './store/drafts';
+import { discardUnreachableDrafts, drafts } from './store/drafts';
 import { otherVersions } from './store/otherVersions';
 import { createLogbookStore } from './store/store';
 import type { Transaction } from './store/transaction';
@@ -76,7 +76,11 @@ export function createLogbook(parts: LogbookParts) {
     locks,
     change,
     read: createReader(store, locks, parts.now),
-    open: () => store.open(READ_AT_START),
+    async open() {
+      await store.open(READ_AT_START);
+      // On a full disk, the logbook must still open.
+      await store.transact(discardUnreachableDrafts).catch(() => {});
+    },
 
     /** All or nothing, and on disk once it resolves. */
     commit: (changes: readonly Change[]) =>
@@ -85,12 +89,12 @@ export function createLogbook(parts: LogbookParts) {
     /** Call only once the device has confirmed who the user is. */
     async unlock(tripId: string) {
       markUnlocked(tripId);
-      if (!rowsById(store.peek(tripIndex) ?? []).get(tripId)?.staysLocked)
+      if (!rowsById(store.peek(tripIndex) ?? []).get(tripId)?.remainsLocked)
         return;
       await store.transact(async (tx) => {
         const trips = await tx.open(recordBucket('trip', tripId));
         const row = trips.get(tripId);
-        if (row) trips.put({ ...row, staysLocked: undefined });
+        if (row) trips.put({ ...row, remainsLocked: undefined });
       });
     },
 

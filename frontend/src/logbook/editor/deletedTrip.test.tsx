@@ -8,7 +8,9 @@ import {
   aStage,
   aTrip,
 } from '@testing/records';
-import { goTo, renderApp } from '@testing/renderApp';
+import { deviceLogbook } from '../instance';
+import { drafts } from '../store/drafts';
+import { goTo, renderApp, restartApp } from '@testing/renderApp';
 import { press, type } from '@testing/user';
 
 const editors = [
@@ -52,3 +54,23 @@ test('the form of a deleted protected trip still goes with the lock', async () =
   expect(screen.queryByTestId('stage-editor')).toBeNull();
   expect(logbook.read.drafts()).toEqual([]);
 });
+
+test.each([
+  [false, ['Typed on']],
+  [true, []],
+])(
+  'after a restart, the draft of a deleted trip (protected: %s) saves as %j',
+  async (isProtected, notes) => {
+    await typeWhileTripIsDeleted(editors[0], aTrip({ isProtected }));
+    await type('stage-editor-notes', 'Typed on');
+    await restartApp();
+    if (!isProtected) {
+      await press('dashboard-draft-continue');
+      await press('stage-editor-save');
+      await screen.findByTestId('dashboard-trip');
+    }
+    const stages = await act(() => logbook.read.allRecords('stage'));
+    expect(stages.map((stage) => stage.notes)).toEqual(notes);
+    expect(deviceLogbook.store.peek(drafts)).toEqual([]);
+  }
+);

@@ -92,7 +92,8 @@ export function useDraftedForm<
     const tripIds = [start.routeTripId, tripIdOf?.(values)].filter(
       (id) => id !== undefined
     );
-    keeper.follow({ ...base, values, tripIds, title: titleOf(values) });
+    const trip = subject.trip?.isProtected ? undefined : subject.trip;
+    keeper.follow({ ...base, values, tripIds, trip, title: titleOf(values) });
     setDirty(keeper.isDirty());
     reportTrip(tripIdOf?.(values));
   }

@@ -52,6 +52,7 @@ export function useEditor<
     useDraftedForm(options);
   const guard = useLeaveGuard(isDirty);
   const [failure, setFailure] = useState<EditorFailure>();
+  const [refusals, setRefusals] = useState(0);
   const [isSaving, setSaving] = useState(false);
   // State alone would let a double tap through before it renders.
   const isEnding = useRef(false);
@@ -85,6 +86,11 @@ export function useEditor<
     });
   }
 
+  function refuse() {
+    setFailure(undefined);
+    setRefusals((count) => count + 1);
+  }
+
   const abandon = (changes?: Change[]) =>
     keeper.end((draft) => abandonDraft(deviceLogbook, subject, draft, changes));
 
@@ -92,13 +98,14 @@ export function useEditor<
     form,
     failure,
     isSaving,
+    refusals,
     hasErrors: Object.keys(form.formState.errors).length > 0,
     isRecovered,
     startOver,
-    save: () => form.handleSubmit(saveValid, () => setFailure(undefined))(),
+    save: () => form.handleSubmit(saveValid, refuse)(),
     cancel: close,
     isAskingToDiscard: guard.isAsking,
-    keepEditing: guard.stay,
+    keepEditing: guard.keepEditing,
     // A storage that fails must not trap the user in the form.
     discard: () => abandon().then(guard.proceed, guard.proceed),
     leaveWith: (changes, onDone = close) =>

@@ -19,7 +19,7 @@ export function useLeaveGuard(isDirty: boolean) {
   return {
     isAsking: !!heldAction && !exit,
     leave,
-    stay: () => setHeldAction(undefined),
+    keepEditing: () => setHeldAction(undefined),
     proceed: () => leave(() => heldAction && navigation.dispatch(heldAction)),
   };
 }

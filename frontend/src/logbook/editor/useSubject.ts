@@ -48,7 +48,12 @@ export function useSubject<E extends EditableEntity>(
         : undefined,
     [entity, isFound, record, trip, photos]
   );
-  const [last, setLast] = useState(current);
+  const [last, setLast] = useState((): Subject<E> | undefined => {
+    const drafted = deviceLogbook.read
+      .drafts()
+      .find((draft) => !listing && tripId && draft.trip?.id === tripId);
+    return current ?? (drafted && { entity, trip: drafted.trip, photos: [] });
+  });
   if (current && current !== last) setLast(current);
 
   // Nothing else covers the form of a protected trip that has been deleted.

@@ -18,7 +18,7 @@ export function isLocked(
   row: Row<'trip'>,
   unlocked: ReadonlySet<string>
 ): boolean {
-  const isProtected = liveRecord(row)?.isProtected || row.staysLocked;
+  const isProtected = liveRecord(row)?.isProtected || row.remainsLocked;
   return Boolean(isProtected) && !unlocked.has(row.record.id);
 }
 

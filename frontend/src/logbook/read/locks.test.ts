@@ -56,7 +56,7 @@ test('protection removed on another device holds until one unlock here', async (
   const logbook = await lockedLogbook();
   await editTripRow(logbook, (row) => ({
     record: { ...row.record, isProtected: false },
-    staysLocked: true,
+    remainsLocked: true,
   }));
   expect(logbook.read.trip('trip').locked).toBe(true);
   await logbook.unlock('trip');

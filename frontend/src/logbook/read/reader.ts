@@ -10,6 +10,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   type Bucket,
+  liveRecord,
   liveRecords,
   recordBucket,
   type Row,
@@ -102,7 +103,10 @@ export function createReader(store: Store, locks: Locks, now: () => number) {
       ),
     vehicles: (): readonly Vehicle[] =>
       recordsIn(store.peek(recordBucket('vehicle')) ?? NONE),
-    drafts: (): Draft[] => deviceValues(drafts, ({ tripIds }) => tripIds),
+    drafts: (): Draft[] =>
+      deviceValues(drafts, ({ tripIds, trip }) =>
+        tripIds.filter((id) => id !== trip?.id || liveRecord(index().get(id)))
+      ),
     deviceValues,
     /** Calls back after every commit, load, lock and unlock. */
     subscribe(listener: () => void): () => void {

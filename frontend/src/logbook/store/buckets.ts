@@ -35,7 +35,7 @@ export interface Row<E extends Entity = Entity> {
   /** On a trip's row. */
   membership?: Membership;
   /** On a trip's row: protection was removed elsewhere, and holds here until one unlock. */
-  staysLocked?: boolean;
+  remainsLocked?: boolean;
 }
 
 export type EntityCounts = Partial<Record<Entity, number>>;

@@ -1,4 +1,6 @@
-import { deviceBucket } from './buckets';
+import type { Trip } from '@camper/domain/records';
+
+import { deviceBucket, liveRecord, tripIndex } from './buckets';
 import type { Transaction } from './transaction';
 import { discardPhotoFiles } from './unusedPhotos';
 
@@ -10,6 +12,8 @@ export interface Draft {
   title: string;
   /** The trips that the input belongs to; it is withheld while one is locked. */
   tripIds: string[];
+  /** An unprotected trip as the form knew it, so that the input outlasts its deletion on another device. */
+  trip?: Trip;
   values: object;
   /** The values that the form began with. */
   initialValues: object;
@@ -27,4 +31,14 @@ export async function discardDraft(
 ): Promise<void> {
   (await tx.open(drafts)).drop(draft.id);
   await discardPhotoFiles(tx, draft.stagedPhotoIds);
+}
+
+/** A protected trip that is deleted can never be unlocked again, so its drafts go too. */
+export async function discardUnreachableDrafts(tx: Transaction): Promise<void> {
+  const index = await tx.open(tripIndex);
+  for (const { record } of (await tx.open(drafts)).rows()) {
+    const isLost = (id: string) =>
+      id !== record.trip?.id && !liveRecord(index.get(id));
+    if (record.tripIds.some(isLost)) await discardDraft(tx, record);
+  }
 }

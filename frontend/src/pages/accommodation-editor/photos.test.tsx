@@ -7,7 +7,7 @@ import { editor, stored } from '@testing/accommodationEditor';
 import { eraseFiles } from '@testing/files';
 import { fakeImage, pickerResult, pickNext } from '@testing/images';
 import { anAccommodation, anExpense, aPhoto, aTrip } from '@testing/records';
-import { goTo, restartApp } from '@testing/renderApp';
+import { goTo, renderApp, restartApp } from '@testing/renderApp';
 import { press } from '@testing/user';
 
 const withPhoto = [
@@ -173,4 +173,20 @@ test('the viewer opens on the chosen photo, and turns with its buttons', async (
       /Photo 1 of 2.*Sunset/
     )
   );
+});
+
+test('the page under the editor follows a move, and Back then leaves it', async () => {
+  await renderApp(withPhoto);
+  await goTo('AccommodationDetail', {
+    tripId: 'trip',
+    accommodationId: 'accommodation',
+  });
+  await press('accommodation-detail-edit');
+  await editor.press('trip', 'trip-option-other');
+  await editor.save();
+  expect(
+    await screen.findByTestId('accommodation-detail-trip')
+  ).toHaveTextContent(/Alps/);
+  await press('header-back');
+  expect(await screen.findByTestId('dashboard')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { HelpButton } from '@/shared/navigation/HelpButton';
 import { useHelp } from '@/shared/navigation/useHelp';
 import { Button } from '@/shared/ui/Button';
 import { Confirmation } from '@/shared/ui/Confirmation';
+import { FaultyFields } from '@/shared/ui/faultyFields';
 import { Header } from '@/shared/ui/Header';
 import { Notice } from '@/shared/ui/Notice';
 import { ScreenFrame } from '@/shared/ui/ScreenFrame';
@@ -13,6 +14,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { ReportBusy } from './busy';
 import type { EditorControls } from './editorControls';
+import { useRevealErrors } from './useRevealErrors';
 
 export interface Deletion {
   label: string;
@@ -43,6 +45,7 @@ export function EditorFrame({
 }: EditorFrameProps) {
   const { t } = useTranslation(['editor', 'common']);
   const help = useHelp('save-and-recover-drafts');
+  const { faultyFields, scrollRef } = useRevealErrors(editor.refusals);
   const [isFieldBusy, setFieldBusy] = useState(false);
   const [isAskingToDelete, setAskingToDelete] = useState(false);
 
@@ -82,6 +85,7 @@ export function EditorFrame({
   return (
     <ScreenFrame
       scroll
+      scrollRef={scrollRef}
       header={
         <Header
           title={title}
@@ -100,7 +104,9 @@ export function EditorFrame({
           testID={`${testID}-recovered`}
         />
       )}
-      <ReportBusy value={setFieldBusy}>{children}</ReportBusy>
+      <FaultyFields value={faultyFields}>
+        <ReportBusy value={setFieldBusy}>{children}</ReportBusy>
+      </FaultyFields>
       {deletion && (
         <>
           <Button

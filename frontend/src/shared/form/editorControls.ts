@@ -6,6 +6,8 @@ export interface EditorControls {
   isSaving: boolean;
   /** Save was refused, and a field still shows why. */
   hasErrors: boolean;
+  /** How often Save was refused for invalid input. */
+  refusals: number;
   failure?: EditorFailure;
   /** The form opened on input that was never saved. */
   isRecovered: boolean;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { partID } from './choice';
+import { useFaultyField } from './faultyFields';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -32,8 +33,9 @@ export function FieldFrame({
   noteID,
   testID,
 }: FieldFrameProps) {
+  const ref = useFaultyField(Boolean(error));
   return (
-    <View className={`gap-1 ${className}`}>
+    <View ref={ref} collapsable={false} className={`gap-1 ${className}`}>
       {label ? (
         <Text variant="note" bold tone="secondary">
           {label}

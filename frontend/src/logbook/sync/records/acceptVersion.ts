@@ -29,11 +29,11 @@ async function tripFields(
   const membership =
     before?.membership ??
     (share && { shareId: share.shareId, role: share.role, ended: share.ended });
-  const wasLocked = liveRecord(before)?.isProtected || before?.staysLocked;
-  const staysLocked = wasLocked && liveRecord(after)?.isProtected === false;
+  const wasLocked = liveRecord(before)?.isProtected || before?.remainsLocked;
+  const remainsLocked = wasLocked && liveRecord(after)?.isProtected === false;
   return {
     ...(membership && { membership }),
-    ...(staysLocked && { staysLocked }),
+    ...(remainsLocked && { remainsLocked }),
   };
 }
 

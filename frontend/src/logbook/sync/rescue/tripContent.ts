@@ -33,6 +33,6 @@ export async function tripToCopy(
   const row = (await tx.open(recordBucket('trip', tripId))).get(tripId);
   const trip = liveRecord(row);
   return (
-    trip && { ...trip, isProtected: trip.isProtected || !!row?.staysLocked }
+    trip && { ...trip, isProtected: trip.isProtected || !!row?.remainsLocked }
   );
 }

@@ -54,14 +54,17 @@ export function useAccommodationEditor(
       return !areHere.includes(false);
     },
 
-    // The page underneath shows another record, or one that the move has deleted.
     onSaved({ id, tripId = '' }) {
       const target = { tripId, accommodationId: id };
       if (params.intent === 'again')
-        navigation.replace('AccommodationDetail', target);
-      else if (record && record.id !== id)
-        navigation.popTo('AccommodationDetail', target);
-      else navigation.close();
+        return navigation.replace('AccommodationDetail', target);
+      if (record && record.id !== id)
+        navigation.redirect(
+          'AccommodationDetail',
+          { accommodationId: record.id },
+          target
+        );
+      navigation.close();
     },
   });
 

@@ -48,13 +48,10 @@ export function TripMenu({ listing }: TripMenuProps) {
     testID: 'trip-detail-delete',
   };
 
-  // A trip that its end date has finished is reopened by moving that date.
+  // A recording keeps a trip active, and one that its end date has finished is reopened by moving that date.
+  const canFinish = status !== 'finished' && !listing.summary.isRecording;
   const byHand =
-    trip.status === 'finished'
-      ? [reopen]
-      : status === 'finished'
-        ? []
-        : [finish];
+    trip.status === 'finished' ? [reopen] : canFinish ? [finish] : [];
   const forAll = [
     ...useShareActions(listing),
     ...useRouteActions(listing),
