@@ -164,6 +164,14 @@ test('a kill right after saving does not bring the recording back', async () => 
   );
 });
 
+test('a trip that is created for a drive of today stays open', async () => {
+  const app = await started();
+  await app.drive(road.slice(0, 20));
+  await app.save({ tripId: 'new', newTripTitle: 'New' });
+  now += 86_400_000;
+  expect(app.logbook.read.trip('new')).toMatchObject({ status: 'active' });
+});
+
 test('a start that the phone refuses leaves no recording and no trip', async () => {
   const app = await launch();
   app.source.start.mockRejectedValueOnce(new Error('Refused'));

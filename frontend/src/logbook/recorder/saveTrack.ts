@@ -42,10 +42,13 @@ export async function saveTrack(
   const { tripId, stage } = destination;
   const { track, chunks } = trackRecords(packed, { ...identity, tripId });
   const startDate = dayOf(track.startedAt);
+  const today = localDay(new Date(logbook.now()));
+  const lastDay = dayOf(track.endedAt);
   const changes = [
     ...newTripChanges(destination, {
       startDate,
-      endDate: dayOf(track.endedAt),
+      // A trip whose track ends today may well go on.
+      endDate: lastDay === today ? undefined : lastDay,
     }),
     ...chunks.map((chunk) => put('trackchunk', chunk)),
     put('track', track),
@@ -59,10 +62,7 @@ export async function saveTrack(
       ...stage,
       id: logbook.newId(),
       tripId,
-      date:
-        startDate ??
-        liveRecord(trips.get(tripId))?.startDate ??
-        localDay(new Date(logbook.now())),
+      date: startDate ?? liveRecord(trips.get(tripId))?.startDate ?? today,
       order: nextStageOrder(liveRecords(stages.rows())),
     };
     const { id: trackId, distanceKm } = track;

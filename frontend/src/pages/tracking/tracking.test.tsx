@@ -162,6 +162,18 @@ test('records with notifications refused, and shows no figures or map once the t
   await expectText('tracking-distance', /0\.1\skm/);
 });
 
+test('asks before it records for a locked trip', async () => {
+  await renderApp([aTrip({ isProtected: true })]);
+  await press('dashboard-start-tracking');
+  await waitFor(() =>
+    expect(screen.getByTestId('tracking-start')).toBeEnabled()
+  );
+  expect(phone.tasks.size).toBe(0);
+
+  await press('tracking-start');
+  await screen.findByTestId('tracking-banner');
+});
+
 test('a recording whose trip was deleted is saved to a new trip', async () => {
   await renderApp([aTrip()]);
   await startTracking();

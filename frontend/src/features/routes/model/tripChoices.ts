@@ -23,7 +23,9 @@ export function obviousTrip(
   const active = current.filter(
     (trip) => !trip.locked && trip.status === 'active'
   );
-  return [active, current].find(({ length }) => length === 1)?.[0];
+  const only = [active, current].find(({ length }) => length === 1)?.[0];
+  // A locked trip may be finished or read-only.
+  return only?.locked ? undefined : only;
 }
 
 /** The id of the trip whose dates hold the track, else of one without dates, else `NEW`. */
