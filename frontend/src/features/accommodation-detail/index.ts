@@ -1,2 +1,2 @@
-export { deletionOf } from './model/deletion';
+export { deletionOf, type PaymentsFate } from './model/deletion';
 export { AccommodationDetailScreen } from './ui/AccommodationDetailScreen';

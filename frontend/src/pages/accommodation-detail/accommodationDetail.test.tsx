@@ -163,6 +163,19 @@ test.each([
   }
 );
 
+test('a kept payment without a note is named after the deleted accommodation', async () => {
+  await openWith({}, aPayment(), aPayment({ id: 'noted', note: 'Prepayment' }));
+  await press('accommodation-detail-delete');
+  await press('accommodation-detail-deletion-confirm');
+  await waitFor(async () => expect(await stored('accommodation')).toEqual([]));
+  const kept = await stored('expense');
+  expect(kept.map(({ note }) => note).sort()).toEqual([
+    'Fjord Camp',
+    'Prepayment',
+  ]);
+  expect(kept.some(({ accommodationId }) => accommodationId)).toBe(false);
+});
+
 test('the calendar file has the booking, but not the gate code', async () => {
   await open(sampleLogbook('2026-10-13'));
   await press('accommodation-detail-calendar');

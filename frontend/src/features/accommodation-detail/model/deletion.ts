@@ -1,14 +1,26 @@
 import type { Accommodation, Expense } from '@camper/domain/records';
 
-import { type Change, remove } from '@/logbook';
+import { type Change, put, remove } from '@/logbook';
 
-/** Payments that are kept need no change: a link to a deleted accommodation reads as none. */
+export type PaymentsFate = 'keep' | 'delete';
+
+/** A kept payment loses its link, so an empty note takes over saying what it was for. */
 export function deletionOf(
   accommodation: Accommodation,
-  paymentsToDelete: readonly Expense[]
+  payments: readonly Expense[],
+  fate: PaymentsFate
 ): Change[] {
   return [
     remove('accommodation', accommodation),
-    ...paymentsToDelete.map((payment) => remove('expense', payment)),
+    ...payments.map((payment) =>
+      fate === 'delete'
+        ? remove('expense', payment)
+        : put('expense', {
+            ...payment,
+            accommodationId: undefined,
+            settlesBill: undefined,
+            note: payment.note.trim() ? payment.note : accommodation.name,
+          })
+    ),
   ];
 }

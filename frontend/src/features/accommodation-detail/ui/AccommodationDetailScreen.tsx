@@ -9,6 +9,7 @@ import type { IconButtonProps } from '@/shared/ui/IconButton';
 import { Row } from '@/shared/ui/Row';
 import { Text } from '@/shared/ui/Text';
 
+import type { PaymentsFate } from '../model/deletion';
 import { Arrival } from './Arrival';
 import { BookingSection } from './BookingSection';
 import { DateTiles } from './DateTiles';
@@ -24,7 +25,7 @@ import { VisitsSection } from './VisitsSection';
 interface ChangeActions extends PriceActions {
   edit(): void;
   extend(): void;
-  remove(paymentsToDelete: readonly Expense[]): void;
+  remove(fate: PaymentsFate): void;
 }
 
 interface AccommodationDetailScreenProps {

@@ -7,10 +7,12 @@ import { useFormat } from '@/shared/i18n';
 import { Confirmation } from '@/shared/ui/Confirmation';
 import { Row } from '@/shared/ui/Row';
 
+import type { PaymentsFate } from '../model/deletion';
+
 interface DeleteRowProps {
   name: string;
   payments: readonly Expense[];
-  onDelete: (paymentsToDelete: readonly Expense[]) => void;
+  onDelete: (fate: PaymentsFate) => void;
 }
 
 export function DeleteRow({ name, payments, onDelete }: DeleteRowProps) {
@@ -20,12 +22,12 @@ export function DeleteRow({ name, payments, onDelete }: DeleteRowProps) {
   const count = payments.length;
   const amount = format.totals(totalsByCurrency(payments));
 
-  const deleting = (label: string, paymentsToDelete: readonly Expense[]) => ({
+  const deleting = (label: string, fate: PaymentsFate) => ({
     label,
     danger: true,
     onPress() {
       setAsking(false);
-      onDelete(paymentsToDelete);
+      onDelete(fate);
     },
   });
 
@@ -49,10 +51,10 @@ export function DeleteRow({ name, payments, onDelete }: DeleteRowProps) {
         actions={
           count
             ? [
-                deleting(t('delete.keepPayments'), []),
-                deleting(t('delete.withExpenses'), payments),
+                deleting(t('delete.keepPayments'), 'keep'),
+                deleting(t('delete.withExpenses'), 'delete'),
               ]
-            : [deleting(t('common:delete'), [])]
+            : [deleting(t('common:delete'), 'keep')]
         }
         onClose={() => setAsking(false)}
         testID="accommodation-detail-deletion"

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import {
   AccommodationDetailScreen,
   deletionOf,
+  type PaymentsFate,
 } from '@/features/accommodation-detail';
 import {
   mayChange,
@@ -78,10 +79,10 @@ function AccommodationDetail({ listing, ...shown }: AccommodationDetailProps) {
       navigate('ExpenseEditor', { tripId, expenseId: id }),
     setDepositReturned: (depositReturned: boolean) =>
       commit([put('accommodation', { ...accommodation, depositReturned })]),
-    remove(payments: readonly Expense[]) {
+    remove(fate: PaymentsFate) {
       // Left first, or the page would slide away saying "Not found".
       close();
-      void commit(deletionOf(accommodation, payments));
+      void commit(deletionOf(accommodation, shown.payments, fate));
     },
   };
 
