@@ -8,6 +8,7 @@ import type { Ref } from 'react';
 import { sizes } from '@/shared/theme';
 
 import { useBottomClearance } from './clearance';
+import { ListCell } from './ListCell';
 
 export interface LongListProps<Item> extends FlashListProps<Item> {
   /** Leaves room at the end for the screen's floating button. */
@@ -22,6 +23,7 @@ export function LongList<Item>({ underFab, ...list }: LongListProps<Item>) {
     <FlashList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      CellRendererComponent={ListCell}
       // Otherwise a new first row would lie hidden above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
