@@ -144,3 +144,17 @@ test('the switch needs a passcode, and then protects the trip', async () => {
   await moveApp('background', 'active');
   expect(isLocked()).toBe(true);
 });
+
+test('another server cannot be chosen past a locked trip without the device’s confirmation', async () => {
+  await renderApp([aTrip({ isProtected: true })]);
+  await goTo('DeviceSync');
+  phone.answer = () => 'user_cancel';
+  await press('device-sync-server');
+  await waitFor(() => expect(phone.prompts).toBe(1));
+  expect(screen.queryByTestId('device-sync-server-sheet')).toBeNull();
+
+  phone.answer = () => undefined;
+  await press('device-sync-server');
+  await screen.findByTestId('device-sync-server-sheet');
+  expect(isLocked()).toBe(true);
+});

@@ -2,7 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRoute } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
-import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  useForm,
+} from 'react-hook-form';
 import { AppState } from 'react-native';
 import type { z } from 'zod';
 
@@ -105,6 +111,15 @@ export function useDraftedForm<
     setRecovered(false);
   }
 
+  function prefill<Name extends Path<Values>>(
+    name: Name,
+    value: PathValue<Values, Name>
+  ) {
+    const initialValues = { ...keeper.current().initialValues, [name]: value };
+    follow({ ...form.getValues(), [name]: value }, { initialValues });
+    form.setValue(name, value);
+  }
+
   const onTyped = useEffectEvent(follow);
   const onOpened = useEffectEvent(() =>
     reportTrip(tripIdOf?.(form.getValues()))
@@ -131,5 +146,5 @@ export function useDraftedForm<
   // eslint-disable-next-line react-hooks/set-state-in-effect -- the form is a store outside React
   useEffect(() => onIncoming(), [subject]);
 
-  return { form, keeper, isDirty, isRecovered, startOver };
+  return { form, keeper, isDirty, isRecovered, startOver, prefill };
 }

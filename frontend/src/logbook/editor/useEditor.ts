@@ -1,5 +1,10 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type {
+  FieldValues,
+  Path,
+  PathValue,
+  UseFormReturn,
+} from 'react-hook-form';
 
 import type {
   EditorControls,
@@ -32,6 +37,11 @@ export interface Editor<
   Output,
 > extends EditorControls {
   form: UseFormReturn<Values, unknown, Output>;
+  /** Sets a top-level value that the app found by itself, which does not make the form dirty. */
+  prefill<Name extends Path<Values>>(
+    name: Name,
+    value: PathValue<Values, Name>
+  ): void;
   /** Commits changes in place of the form's, such as deleting its record, and leaves. */
   leaveWith(changes: Change[], onDone?: () => void): Promise<void>;
 }
@@ -48,7 +58,7 @@ export function useEditor<
 >(options: EditorOptions<E, Values, Output>): Editor<Values, Output> {
   const { subject, toChanges, beforeSave, onSaved } = options;
   const { close } = useAppNavigation();
-  const { form, keeper, isDirty, isRecovered, startOver } =
+  const { form, keeper, isDirty, isRecovered, startOver, prefill } =
     useDraftedForm(options);
   const guard = useLeaveGuard(isDirty);
   const [failure, setFailure] = useState<EditorFailure>();
@@ -102,6 +112,7 @@ export function useEditor<
     hasErrors: Object.keys(form.formState.errors).length > 0,
     isRecovered,
     startOver,
+    prefill,
     save: () => form.handleSubmit(saveValid, refuse)(),
     cancel: close,
     isAskingToDiscard: guard.isAsking,

@@ -158,6 +158,29 @@ test('tonight without a running trip or a position: one Save creates the trip to
   expect(await stored('accommodation')).toMatchObject([{ tripId: trip.id }]);
 });
 
+test('tonight here, left untouched, closes without a question', async () => {
+  await editor.open([running], { intent: 'tonight' });
+  await screen.findByText(/^Position: /);
+  await press('header-close');
+  await editor.closes();
+  expect(logbook.read.drafts()).toEqual([]);
+});
+
+test('tonight with a locked trip asks for the trip, and unlocks the one chosen', async () => {
+  await editor.open([aTrip({ ...running.record, isProtected: true })], {
+    intent: 'tonight',
+  });
+  await editor.fill({ name: 'Pass' });
+  await editor.press('save');
+  await editor.find('trip-error');
+  await editor.press('trip', 'trip-option-trip');
+  await waitFor(() => expect(editor.query('trip-error')).toBeNull());
+  await editor.save();
+  expect(await stored('accommodation')).toMatchObject([
+    { name: 'Pass', tripId: 'trip' },
+  ]);
+});
+
 test('one more night changes nothing until Save', async () => {
   await editor.edit([june, anAccommodation()], { intent: 'extend' });
   expect(await editor.find('nights')).toHaveTextContent('4 nights');

@@ -123,3 +123,22 @@ test('unsent work in a protected trip that its owner deleted shows only after un
     { amount: 60 },
   ]);
 });
+
+test('with a locked trip, no link code is shown or taken without the device’s confirmation', async () => {
+  const { phone } = require('expo-local-authentication');
+  await renderApp([aTrip({ isProtected: true })]);
+  await enterServer(server.url);
+  await screen.findByTestId('device-sync-enter-code', {}, WITH_THE_SERVER);
+  await act(() => sync.setDeviceSync(true));
+
+  Object.assign(phone, { prompts: 0, answer: () => 'user_cancel' });
+  await press('device-sync-show-code');
+  await waitFor(() => expect(phone.prompts).toBe(1));
+  await press('device-sync-enter-code');
+  await waitFor(() => expect(phone.prompts).toBe(2));
+  expect(screen.queryByTestId(/device-sync-(code|link)-sheet/)).toBeNull();
+
+  phone.answer = () => undefined;
+  await press('device-sync-show-code');
+  await screen.findByTestId('device-sync-code-sheet', {}, WITH_THE_SERVER);
+});

@@ -77,7 +77,7 @@ function fieldsSchema(values: AccommodationValues, stored: Stored) {
   return z
     .object({
       photos: z.custom<PhotoDraft[]>(),
-      tripId: z.string(),
+      tripId: z.string().min(1, problem('required')),
       newTripTitle:
         values.tripId === NEW_TRIP ? tripSchema.shape.title : hidden,
       kind: rules.kind,

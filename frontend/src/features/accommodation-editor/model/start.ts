@@ -82,6 +82,7 @@ function placeOf(visit: Accommodation): Partial<Accommodation> {
 }
 
 export interface Circumstances {
+  hasLockedTrips: boolean;
   params: EditorParams;
   trip: OpenTrip | undefined;
   /** The accommodations of `tripWithHabits`. */
@@ -94,6 +95,7 @@ export interface Circumstances {
 export function newAccommodation({
   params,
   trip,
+  hasLockedTrips,
   earlier,
   visit,
   today,
@@ -103,6 +105,7 @@ export function newAccommodation({
     ...habitsBefore(dates.checkIn, earlier),
     ...(visit && placeOf(visit)),
     ...dates,
-    tripId: trip?.id ?? NEW_TRIP,
+    // The running trip may be a locked one, and a new trip would put the record outside its lock.
+    tripId: trip?.id ?? (hasLockedTrips ? '' : NEW_TRIP),
   };
 }

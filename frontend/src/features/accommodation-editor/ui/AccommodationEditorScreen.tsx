@@ -67,7 +67,12 @@ export function AccommodationEditorScreen({
       testID="accommodation-editor"
     >
       <View className="gap-3">
-        {intent === 'tonight' && <TonightPosition form={form} />}
+        {intent === 'tonight' && (
+          <TonightPosition
+            form={form}
+            onFound={(position) => editor.prefill('position', position)}
+          />
+        )}
         {intent === 'again' && <Notice message={t('again')} />}
         {intent === 'extend' && (
           <Notice

@@ -1,12 +1,12 @@
 import { matcherFor, searchableText } from '@camper/domain/text';
-import { useWatch } from 'react-hook-form';
 
-import type { OpenTrip } from '@/logbook';
+import type { LockedTrip, OpenTrip } from '@/logbook';
+import { useField } from '@/shared/form';
 import { useFormat } from '@/shared/i18n';
 import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { Notice } from '@/shared/ui/Notice';
 
-import { NEW_TRIP } from '../model/values';
+import { type AccommodationValues, NEW_TRIP } from '../model/values';
 import { Input } from './Input';
 import { Pair, WIDE_HALF } from './Pair';
 import { type FormProps, idOf, useEditorText } from './parts';
@@ -15,7 +15,8 @@ const TRIPS_WITHOUT_SEARCH = 10;
 
 export interface TripChoice {
   trips: readonly OpenTrip[];
-  hasLockedTrips: boolean;
+  /** Choosing one asks to unlock it. */
+  lockedTrips: readonly LockedTrip[];
   /** The trip that an existing accommodation lies in. */
   homeId?: string;
   /** A move was refused, as it would lose photos that this device does not hold yet. */
@@ -30,8 +31,11 @@ interface NameAndTripProps extends FormProps {
 export function NameAndTrip({ form, choice }: NameAndTripProps) {
   const t = useEditorText();
   const format = useFormat();
-  const tripId = useWatch({ control: form.control, name: 'tripId' });
-  const { trips, homeId, isMoveBlocked } = choice;
+  const { value: tripId, error } = useField<AccommodationValues, string>({
+    control: form.control,
+    name: 'tripId',
+  });
+  const { trips, lockedTrips, homeId, isMoveBlocked } = choice;
   const options = trips.map(({ id, title, trip: { startDate, endDate } }) => ({
     value: id,
     label: title,
@@ -57,6 +61,11 @@ export function NameAndTrip({ form, choice }: NameAndTripProps) {
               testID: idOf('trip-option-new'),
             },
             ...options,
+            ...lockedTrips.map(({ id, title }) => ({
+              value: id,
+              label: title,
+              icon: 'lock-outline' as const,
+            })),
           ]}
           filter={
             trips.length > TRIPS_WITHOUT_SEARCH
@@ -65,6 +74,7 @@ export function NameAndTrip({ form, choice }: NameAndTripProps) {
               : undefined
           }
           value={tripId}
+          error={error}
           onChange={choice.onChange}
           className={WIDE_HALF}
           testID={idOf('trip')}
@@ -75,9 +85,7 @@ export function NameAndTrip({ form, choice }: NameAndTripProps) {
           form={form}
           name="newTripTitle"
           label={t('trip.newTitle')}
-          hint={t(
-            choice.hasLockedTrips ? 'trip.newHintLocked' : 'trip.newHint'
-          )}
+          hint={t('trip.newHint')}
           selectTextOnFocus
         />
       )}

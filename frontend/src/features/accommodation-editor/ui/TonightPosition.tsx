@@ -8,13 +8,16 @@ import { Notice } from '@/shared/ui/Notice';
 
 import { type FormProps, idOf, useEditorText } from './parts';
 
+interface TonightPositionProps extends FormProps {
+  onFound: (position: string) => void;
+}
+
 /** Fetches the position while the user types the name. One that is set already stays. */
-export function TonightPosition({ form }: FormProps) {
+export function TonightPosition({ form, onFound }: TonightPositionProps) {
   const t = useEditorText();
   const text = useWatch({ control: form.control, name: 'position' });
   const { isLocating, failure, locate } = useLocating((found) => {
-    if (!form.getValues('position'))
-      form.setValue('position', formatPosition(found));
+    if (!form.getValues('position')) onFound(formatPosition(found));
   });
   const onOpened = useEffectEvent(() => text === '' && locate());
   useEffect(() => void onOpened(), []);

@@ -23,15 +23,27 @@ import { showToast } from '@/shared/ui/toast';
 
 export interface LinkingProps {
   status: SyncStatus;
+  /** Asked before anything that lets another device read the logbook. */
+  mayHandOver: () => Promise<boolean>;
   onCreateLinkCode: () => Promise<LinkCode>;
   onLink: (typedCode: string) => Promise<void>;
 }
 
-export function Linking({ status, onCreateLinkCode, onLink }: LinkingProps) {
+export function Linking({
+  status,
+  mayHandOver,
+  onCreateLinkCode,
+  onLink,
+}: LinkingProps) {
   const { t } = useTranslation('sync');
   const creation = useSyncCommand();
   const [code, setCode] = useState<string>();
   const [isEntering, setEntering] = useState(false);
+
+  async function showCode() {
+    if (await mayHandOver())
+      await creation.run(async () => setCode((await onCreateLinkCode()).code));
+  }
 
   async function link(typedCode: string) {
     await onLink(typedCode);
@@ -49,9 +61,7 @@ export function Linking({ status, onCreateLinkCode, onLink }: LinkingProps) {
           subtitle={t('link.showHint')}
           trailing={creation.isRunning && <Spinner />}
           chevron={!creation.isRunning}
-          onPress={() =>
-            creation.run(async () => setCode((await onCreateLinkCode()).code))
-          }
+          onPress={showCode}
           testID="device-sync-show-code"
         />
       )}
@@ -64,7 +74,7 @@ export function Linking({ status, onCreateLinkCode, onLink }: LinkingProps) {
         icon="form-textbox-password"
         title={t('link.enter')}
         subtitle={t('link.enterHint')}
-        onPress={() => setEntering(true)}
+        onPress={async () => setEntering(await mayHandOver())}
         testID="device-sync-enter-code"
       />
 

@@ -14,12 +14,14 @@ import { TextField } from '@/shared/ui/TextField';
 
 export interface ServerAddressProps {
   status: SyncStatus;
+  mayHandOver: () => Promise<boolean>;
   /** `undefined` goes back to the app's own address. It rejects where no server answers. */
   onServerChange: (url: string | undefined) => Promise<void>;
 }
 
 export function ServerAddress({
   status: { serverUrl },
+  mayHandOver,
   onServerChange,
 }: ServerAddressProps) {
   const { t } = useTranslation(['sync', 'common']);
@@ -51,7 +53,7 @@ export function ServerAddress({
         icon="server-outline"
         title={t('server.address')}
         subtitle={serverUrl ?? t('server.none')}
-        onPress={() => show(serverUrl ?? '')}
+        onPress={async () => (await mayHandOver()) && show(serverUrl ?? '')}
         testID="device-sync-server"
       />
       <Sheet

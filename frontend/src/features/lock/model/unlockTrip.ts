@@ -1,31 +1,14 @@
 import { logbook } from '@/logbook';
-import { deviceAuthentication } from '@/shared/device/authentication';
-import { whileSystemScreenIsOpen } from '@/shared/device/systemScreen';
-import { i18n } from '@/shared/i18n';
-import { showToast } from '@/shared/ui/toast';
 
-// Android cancels a prompt that opens over another.
-let isAsking = false;
+import { confirmOwner } from './confirmOwner';
 
-async function askAndUnlock(tripId: string) {
-  if (!(await deviceAuthentication.hasPasscode())) return 'noPasscode';
-  const answer = await whileSystemScreenIsOpen(() =>
-    deviceAuthentication.confirmUser({
-      appName: i18n.t('common:appName'),
-      message: i18n.t('lock:prompt'),
-      cancel: i18n.t('common:cancel'),
-    })
-  );
-  if (answer === 'confirmed') await logbook.unlock(tripId);
-  return answer;
+/** The trip may be deleted already. */
+export async function unlockTrip(tripId: string): Promise<void> {
+  // If the storage fails, the trip is open all the same, and only asks once more later.
+  if (await confirmOwner()) await logbook.unlock(tripId).catch(() => {});
 }
 
-/** Asks the device who is holding it, and tells the user of a failure. The trip may be deleted already. */
-export async function unlockTrip(tripId: string): Promise<void> {
-  if (isAsking) return;
-  isAsking = true;
-  const outcome = await askAndUnlock(tripId).catch(() => 'failed' as const);
-  isAsking = false;
-  if (outcome === 'failed') showToast(i18n.t('lock:failed'));
-  if (outcome === 'noPasscode') showToast(i18n.t('lock:noPasscode.toOpen'));
+/** For a step that would carry locked trips to another device or server, which could then open them. */
+export async function mayHandOverLogbook(): Promise<boolean> {
+  return logbook.read.trips().every(({ locked }) => !locked) || confirmOwner();
 }

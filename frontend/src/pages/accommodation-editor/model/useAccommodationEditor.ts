@@ -9,7 +9,8 @@ import {
   startingDates,
   toAccommodationValues,
 } from '@/features/accommodation-editor';
-import { useEditor, useTrips } from '@/logbook';
+import { unlockTrip } from '@/features/lock';
+import { isOpenTrip, logbook, useEditor, useTrips } from '@/logbook';
 import { useToday } from '@/shared/device/useToday';
 import {
   useAppNavigation,
@@ -27,7 +28,7 @@ export function useAccommodationEditor(
   const navigation = useAppNavigation();
   const today = useToday();
   const trips = useWritableTrips();
-  const hasLockedTrips = useTrips().some(({ locked }) => locked);
+  const lockedTrips = useTrips().filter((listing) => listing.locked);
   const [isMoveBlocked, setMoveBlocked] = useState(false);
   const { record } = subject;
   const stored = {
@@ -40,7 +41,8 @@ export function useAccommodationEditor(
     schema: accommodationFormSchema(stored),
     toValues: ({ photos }) => toAccommodationValues(start, photos),
     titleOf: ({ name }) => name,
-    tripIdOf: ({ tripId }) => (tripId === NEW_TRIP ? undefined : tripId),
+    tripIdOf: ({ tripId }) =>
+      tripId === NEW_TRIP ? undefined : tripId || undefined,
     toChanges: (output, target) =>
       accommodationChanges(output, target, stored.payments, today),
 
@@ -69,12 +71,17 @@ export function useAccommodationEditor(
   });
 
   /** Dates that were only proposed follow the trip; those that the user chose stay. */
-  function chooseTrip(tripId: string) {
+  async function chooseTrip(tripId: string) {
+    if (logbook.read.trip(tripId)?.locked) await unlockTrip(tripId);
+    if (logbook.read.trip(tripId)?.locked) return;
     const { getValues, setValue } = editor.form;
     const proposalFor = (id: string) =>
       startingDates(
         params,
-        trips.find((trip) => trip.id === id),
+        logbook.read
+          .trips()
+          .filter(isOpenTrip)
+          .find((trip) => trip.id === id),
         today
       );
     const proposed = proposalFor(getValues('tripId'));
@@ -82,7 +89,7 @@ export function useAccommodationEditor(
     if (!record && ends.every((end) => getValues(end) === proposed[end])) {
       for (const end of ends) setValue(end, proposalFor(tripId)[end]);
     }
-    setValue('tripId', tripId);
+    setValue('tripId', tripId, { shouldValidate: editor.hasErrors });
     setMoveBlocked(false);
   }
 
@@ -92,7 +99,7 @@ export function useAccommodationEditor(
     stored,
     tripChoice: {
       trips,
-      hasLockedTrips,
+      lockedTrips,
       homeId,
       isMoveBlocked,
       onChange: chooseTrip,

@@ -36,6 +36,7 @@ export function useOpening(): Opening | 'loading' | 'missing' {
   const { tripId, accommodationId: id, intent } = params;
   const today = useToday();
   const trips = useWritableTrips();
+  const hasLockedTrips = useTrips().some(({ locked }) => locked);
   const trip = startingTrip(params, trips);
 
   const named = useSubject('accommodation', { id, tripId });
@@ -59,6 +60,7 @@ export function useOpening(): Opening | 'loading' | 'missing' {
           newAccommodation({
             params,
             trip,
+            hasLockedTrips,
             earlier,
             visit: named.record,
             today,

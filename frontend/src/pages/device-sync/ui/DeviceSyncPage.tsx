@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceSyncScreen } from '@/features/device-sync';
+import { mayHandOverLogbook } from '@/features/lock';
 import { sync, useRefusedRecords, useSyncStatus } from '@/logbook/sync';
 import { PageHeader } from '@/shared/navigation/PageHeader';
 
@@ -26,6 +27,7 @@ export function DeviceSyncPage() {
       onDeviceSyncChange={sync.setDeviceSync}
       onSyncNow={sync.syncNow}
       onStartAnew={sync.startAnew}
+      mayHandOver={mayHandOverLogbook}
       onCreateLinkCode={sync.createLinkCode}
       onLink={sync.linkDevice}
       onUnlink={sync.unlinkDevice}
