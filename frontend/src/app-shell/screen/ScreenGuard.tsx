@@ -2,6 +2,7 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { EditedTripContext, useTrip } from '@/logbook';
+import { ScreenLanguage } from '@/shared/i18n';
 import { OverlaysAllowed } from '@/shared/ui/Overlay';
 
 import { FailureBoundary } from './FailureBoundary';
@@ -24,12 +25,14 @@ export function ScreenGuard({ children }: ScreenGuardProps) {
 
   if (locked) return <LockCover trip={locked} />;
   return (
-    <FailureBoundary>
-      <OverlaysAllowed value={isFocused}>
-        <EditedTripContext value={setEditedTripId}>
-          {children}
-        </EditedTripContext>
-      </OverlaysAllowed>
-    </FailureBoundary>
+    <ScreenLanguage isInView={isFocused}>
+      <FailureBoundary>
+        <OverlaysAllowed value={isFocused}>
+          <EditedTripContext value={setEditedTripId}>
+            {children}
+          </EditedTripContext>
+        </OverlaysAllowed>
+      </FailureBoundary>
+    </ScreenLanguage>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { create } from 'zustand';
 
 import { readConventions } from './conventions';
@@ -12,8 +13,13 @@ const useStore = create(() => ({ format: createFormat(conventions) }));
 
 export const currentFormat = (): Format => useStore.getState().format;
 
+export const ScreenFormat = createContext<Format | undefined>(undefined);
+
 /** A new object only when the language, region or units change, so it suits memo dependencies. */
-export const useFormat = (): Format => useStore(({ format }) => format);
+export function useFormat(): Format {
+  const ofScreen = useContext(ScreenFormat);
+  return useStore(({ format }) => ofScreen ?? format);
+}
 
 export function refreshFormat(): void {
   const next = conventionsNow();

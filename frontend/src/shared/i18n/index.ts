@@ -8,5 +8,6 @@ export {
   languages,
 } from './languages';
 export { languagePreference, type Units, unitsPreference } from './preferences';
+export { ScreenLanguage } from './ScreenLanguage';
 export { startI18n } from './startI18n';
 export { useProblemText } from './useProblemText';
