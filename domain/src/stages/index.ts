@@ -1,3 +1,4 @@
+export * from './stageEnds.ts';
 export * from './stageOrder.ts';
 export * from './stageTracks.ts';
 export * from './timeline.ts';

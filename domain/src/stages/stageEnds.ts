@@ -1,4 +1,10 @@
-import type { Stage } from '@camper/domain/records';
-
-export const stageEnds = ({ fromName, toName }: Stage) =>
-  [fromName, toName].filter(Boolean).join(' – ');
+/** `Bergen – Voss`, or the one end that has a name. */
+export function stageEnds({
+  fromName,
+  toName,
+}: {
+  fromName?: string;
+  toName?: string;
+}): string {
+  return [fromName, toName].filter(Boolean).join(' – ');
+}

@@ -1,4 +1,5 @@
 import type { Entity } from '@camper/domain/records';
+import { stageEnds } from '@camper/domain/stages';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/shared/i18n';
@@ -26,7 +27,7 @@ export function useRecordName(): (entity: Entity, record: Nameable) => string {
     title ||
     name ||
     caption ||
-    [fromName, toName].filter(Boolean).join(' – ') ||
+    stageEnds({ fromName, toName }) ||
     (amount && currency && format.money(amount, currency)) ||
     (date && format.day(date)) ||
     t(`entity.${entity === 'trackchunk' ? 'track' : entity}`);

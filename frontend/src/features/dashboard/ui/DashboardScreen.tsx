@@ -21,6 +21,8 @@ interface DashboardScreenProps {
   /** Shown once there are trips. */
   children: ReactNode;
   quickActions: ReactNode;
+  /** Of any length, so it follows the quick actions. */
+  attention: ReactNode;
   ad: ReactNode;
   help: Action;
   onOpenTrip: (tripId: string) => void;
@@ -60,6 +62,7 @@ export function DashboardScreen(props: DashboardScreenProps) {
       )}
       {hasTrips && props.children}
       <View className="flex-row">{props.quickActions}</View>
+      {props.attention}
       {props.ad}
     </ScreenFrame>
   );

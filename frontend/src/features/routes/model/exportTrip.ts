@@ -3,12 +3,11 @@ import { positionOf } from '@camper/domain/geo';
 import { chunksOfTrack } from '@camper/domain/gps';
 import { type GpxWaypoint, writeGpx } from '@camper/domain/gpx';
 import { runInSlices } from '@camper/domain/slices';
+import { stageEnds } from '@camper/domain/stages';
 
 import { logbook, type OpenTrip } from '@/logbook';
 import { shareFile } from '@/shared/files';
 import { currentFormat } from '@/shared/i18n';
-
-import { stageEnds } from './stageEnds';
 
 async function waypointsOf(tripId: string): Promise<GpxWaypoint[]> {
   const places = await logbook.read.tripRecords('place', tripId);

@@ -1,5 +1,5 @@
 import { MAX_STAGE_KM, stageSchema } from '@camper/domain/records';
-import { compareStages } from '@camper/domain/stages';
+import { compareStages, stageEnds } from '@camper/domain/stages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { ChoiceField } from '@/shared/ui/ChoiceField';
 import { Notice } from '@/shared/ui/Notice';
 import { TextField } from '@/shared/ui/TextField';
 
-import { stageEnds } from '../model/stageEnds';
 import { type Destination, NEW, NO_STAGE } from '../model/useDestination';
 
 const ENDS = [

@@ -1,4 +1,5 @@
 import type { Stage } from '@camper/domain/records';
+import { stageEnds } from '@camper/domain/stages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,8 +17,8 @@ interface StageRowProps {
 export function StageRow({ stage, ...row }: StageRowProps) {
   const { t } = useTranslation('stages');
   const format = useFormat();
-  const { fromName, toName, distanceKm, coverPhotoId } = stage;
-  const ends = [fromName, toName].filter(Boolean).join(' – ');
+  const { distanceKm, coverPhotoId } = stage;
+  const ends = stageEnds(stage);
   return (
     <Row
       {...row}

@@ -51,13 +51,13 @@ export function DashboardPage() {
           <TonightAction />
         </>
       }
+      attention={<AttentionSection />}
       ad={<DashboardAd />}
       help={useHelp()}
       onOpenTrip={(tripId) => navigate('TripDetail', { tripId })}
       onNewTrip={newTrip}
     >
       <TonightSection />
-      <AttentionSection />
       <YearTotals />
     </DashboardScreen>
   );
