@@ -1,7 +1,10 @@
 interface Fiber {
   return: Fiber | null;
   stateNode: unknown;
-  memoizedProps?: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
+  memoizedProps?: {
+    allowFontScaling?: boolean;
+    maxFontSizeMultiplier?: number;
+  };
 }
 
 /**
@@ -10,11 +13,18 @@ interface Fiber {
  */
 export function enlargeText(scale: number): void {
   function allowedScale(element: HTMLElement): number {
-    const key = Object.keys(element).find((name) => name.startsWith('__reactFiber'));
+    const key = Object.keys(element).find((name) =>
+      name.startsWith('__reactFiber')
+    );
     const own = key && (Reflect.get(element, key) as Fiber);
     let fiber = own ? own.return : null;
-    for (; fiber && !(fiber.stateNode instanceof Element); fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    for (
+      ;
+      fiber && !(fiber.stateNode instanceof Element);
+      fiber = fiber.return
+    ) {
+      const { allowFontScaling, maxFontSizeMultiplier } =
+        fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(scale, maxFontSizeMultiplier);
     }

@@ -17,8 +17,10 @@ export function layoutFaults(labels: string[]): string[] {
 
   const root = document.querySelector('[aria-modal="true"]') ?? document.body;
   const isShown = (element: Element) =>
-    element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-    !element.closest('[inert]');
+    element.checkVisibility({
+      opacityProperty: true,
+      visibilityProperty: true,
+    }) && !element.closest('[inert]');
 
   function ancestorsOf(element: Element | null): Element[] {
     return element ? [element, ...ancestorsOf(element.parentElement)] : [];
@@ -52,7 +54,8 @@ export function layoutFaults(labels: string[]): string[] {
   const hasEllipsis = (box: Element) =>
     getComputedStyle(box).textOverflow === 'ellipsis';
 
-  const placed: { text: string; line: DOMRect; layer: Element | undefined }[] = [];
+  const placed: { text: string; line: DOMRect; layer: Element | undefined }[] =
+    [];
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode as Text;
@@ -70,7 +73,9 @@ export function layoutFaults(labels: string[]): string[] {
       else if (!hasEllipsis(box) || isLabel(text)) report('clipped', text);
     }
     for (const { 0: word, index } of text.matchAll(/\p{L}{2,}|\d[\d.,]*\d/gu)) {
-      const tops = linesOf(node, index, index + word.length).map(({ top }) => top);
+      const tops = linesOf(node, index, index + word.length).map(
+        ({ top }) => top
+      );
       if (new Set(tops).size > 1) report('broken within a word', word);
     }
   }
@@ -78,20 +83,34 @@ export function layoutFaults(labels: string[]): string[] {
   // What floats over a scrolling list may cover it, so only neighbours count.
   placed.forEach((a, index) => {
     for (const b of placed.slice(index + 1)) {
-      const width = Math.min(a.line.right, b.line.right) - Math.max(a.line.left, b.line.left);
-      const height = Math.min(a.line.bottom, b.line.bottom) - Math.max(a.line.top, b.line.top);
-      if (a.layer === b.layer && width > TOLERANCE && height > a.line.height / 3) {
+      const width =
+        Math.min(a.line.right, b.line.right) -
+        Math.max(a.line.left, b.line.left);
+      const height =
+        Math.min(a.line.bottom, b.line.bottom) -
+        Math.max(a.line.top, b.line.top);
+      if (
+        a.layer === b.layer &&
+        width > TOLERANCE &&
+        height > a.line.height / 3
+      ) {
         report('overlapping', `${a.text.slice(0, 30)} / ${b.text}`);
       }
     }
   });
 
   const ruler = document.createElement('canvas').getContext('2d')!;
-  for (const input of root.querySelectorAll<HTMLInputElement>('input:placeholder-shown')) {
+  for (const input of root.querySelectorAll<HTMLInputElement>(
+    'input:placeholder-shown'
+  )) {
     const { font, paddingLeft, paddingRight } = getComputedStyle(input);
     ruler.font = font;
-    const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-    if (isShown(input) && ruler.measureText(input.placeholder).width > room + TOLERANCE) {
+    const room =
+      input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    if (
+      isShown(input) &&
+      ruler.measureText(input.placeholder).width > room + TOLERANCE
+    ) {
       report('clipped placeholder', input.placeholder);
     }
   }

@@ -40,6 +40,7 @@ export const sameAsEnglish: Record<string, string[]> = {
     'Position',
     'Latitude',
     'Longitude',
+    'Miles',
   ],
   ru: [...everywhere, 'Wi-Fi'],
 };

@@ -25,7 +25,9 @@ const headSchema = z.object({
   runningSince: z.number().optional(),
   wasInterrupted: z.boolean().optional(),
   earlierMs: z.number(),
-  newestFix: z.looseObject({ time: z.number(), receivedAt: z.number() }).optional(),
+  newestFix: z
+    .looseObject({ time: z.number(), receivedAt: z.number() })
+    .optional(),
   filter: z.object({ distanceKm: z.number(), last: point, suspect: point }),
   pointCount: count,
   partCount: count,

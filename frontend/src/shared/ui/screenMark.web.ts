@@ -1,4 +1,4 @@
 import './screenMark.css';
 
-/** Lets the style sheet find screens. */
-export const screenMark = { dataSet: { screen: '' } };
+/** Lets the style sheet find screens, and a screen reader jump to the one in view. */
+export const screenMark = { dataSet: { screen: '' }, role: 'main' } as const;

@@ -39,7 +39,7 @@ const PAGES_PER_TASK = 8;
 /** A hit that scores less than this share of the best one is noise. */
 const MIN_SHARE_OF_BEST = 0.12;
 
-const weights = { article: 1, question: 0.7, glossary: 0.45 };
+const weights = { article: 1, question: 0.7, glossary: 0.3 };
 
 const plainLines = (blocks: Block[]) => linesOf(blocks).map(textOf);
 

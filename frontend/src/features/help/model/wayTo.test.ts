@@ -2,7 +2,10 @@ import { wayTo, wayToScreen } from './wayTo';
 
 const tabs = { name: 'Tabs' };
 const centre = { name: 'HelpCentre' };
-const article = (articleId: string) => ({ name: 'HelpArticle', params: { articleId } });
+const article = (articleId: string) => ({
+  name: 'HelpArticle',
+  params: { articleId },
+});
 
 test('the form under the help is returned to, not opened again', () => {
   const stack = [tabs, { name: 'TripEditor' }, article('a'), centre];
@@ -10,9 +13,14 @@ test('the form under the help is returned to, not opened again', () => {
 });
 
 test('a link back to an earlier article never closes a form in between', () => {
-  expect(wayTo([tabs, article('a'), article('b')], article('a'))).toEqual({ close: 1 });
+  expect(wayTo([tabs, article('a'), article('b')], article('a'))).toEqual({
+    close: 1,
+  });
   expect(
-    wayTo([tabs, article('a'), { name: 'TripEditor' }, article('b')], article('a'))
+    wayTo(
+      [tabs, article('a'), { name: 'TripEditor' }, article('b')],
+      article('a')
+    )
   ).toEqual({ close: 0, open: article('a') });
 });
 
@@ -26,7 +34,9 @@ test('a screen within a trip gets the trip in view, the current one, or the list
 });
 
 test("an accommodation's page is reached through the list", () =>
-  expect(wayToScreen([tabs, article('a')], 'AccommodationDetail', 'now')).toEqual({
+  expect(
+    wayToScreen([tabs, article('a')], 'AccommodationDetail', 'now')
+  ).toEqual({
     close: 1,
     open: { name: 'Accommodations' },
   }));

@@ -1,4 +1,8 @@
-import { type RouteName, routeTable, tabRoutes } from '@/shared/navigation/routeTable';
+import {
+  type RouteName,
+  routeTable,
+  tabRoutes,
+} from '@/shared/navigation/routeTable';
 
 export interface StackEntry {
   name: string;
@@ -44,5 +48,8 @@ export function wayToScreen(
   if (needed !== ':tripId') return wayTo(stack, { name: 'Accommodations' });
   const visited = stack.flatMap(({ params }) => params?.tripId ?? []);
   const tripId = visited[visited.length - 1] ?? currentTripId;
-  return wayTo(stack, tripId ? { name: screen, params: { tripId } } : { name: 'Trips' });
+  return wayTo(
+    stack,
+    tripId ? { name: screen, params: { tripId } } : { name: 'Trips' }
+  );
 }

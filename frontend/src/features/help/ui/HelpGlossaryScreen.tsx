@@ -31,11 +31,7 @@ export function HelpGlossaryScreen({
   // Phrases keep their order, which runs from arriving to leaving.
   if (kind === 'term') listed.sort((a, b) => compare(a.text, b.text));
   return (
-    <ScreenFrame
-      scroll
-      testID="help-glossary-screen"
-      header={header}
-    >
+    <ScreenFrame scroll testID="help-glossary-screen" header={header}>
       <SegmentedControl
         kind="tabs"
         label={t('glossary.title')}

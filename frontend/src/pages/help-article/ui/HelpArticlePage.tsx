@@ -1,7 +1,10 @@
 import { articleIn, HelpArticleScreen, helpNavigation } from '@/features/help';
 import { isOpenTrip, useTrips } from '@/logbook';
 import { useFormat } from '@/shared/i18n';
-import { useAppNavigation, useParams } from '@/shared/navigation/useAppNavigation';
+import {
+  useAppNavigation,
+  useParams,
+} from '@/shared/navigation/useAppNavigation';
 
 export function HelpArticlePage() {
   const { articleId } = useParams<'HelpArticle'>();
@@ -12,7 +15,9 @@ export function HelpArticlePage() {
   return (
     <HelpArticleScreen
       article={articleIn(language, articleId)}
-      onOpenScreen={({ screen }) => helpNavigation.openScreen(screen, currentTrip?.id)}
+      onOpenScreen={({ screen }) =>
+        helpNavigation.openScreen(screen, currentTrip?.id)
+      }
       onOpenArticle={helpNavigation.openArticle}
       onOpenCentre={helpNavigation.openCentre}
       onBack={close}

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { articlesIn, HelpCentreScreen, helpNavigation, useHelpSearch } from '@/features/help';
+import {
+  articlesIn,
+  HelpCentreScreen,
+  helpNavigation,
+  useHelpSearch,
+} from '@/features/help';
 import { useFormat } from '@/shared/i18n';
 import { PageHeader } from '@/shared/navigation/PageHeader';
 
