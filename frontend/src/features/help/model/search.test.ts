@@ -31,7 +31,7 @@ test.each<[string, Language, string, string]>([
   ['half a word', 'en', 'statis', 'read-statistics'],
   ['everyday speech', 'de', 'Womo', 'manage-vehicles'],
   ['everyday speech', 'de', 'Kurtaxe', 'itemise-a-price'],
-  ['everyday speech', 'fr', 'aire', 'add-an-accommodation'],
+  ['everyday speech', 'fr', 'aire', 'term-stopover'],
   ['everyday speech', 'ru', 'стоянка', 'add-an-accommodation'],
 ])('search bears %s: in %s, “%s” finds %s', async (_, language, query, id) =>
   expect(await topIds(language, query)).toContain(id)
