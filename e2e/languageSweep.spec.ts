@@ -71,8 +71,11 @@ for (const language of readdirSync(LOCALES)) {
       for (const view of views) {
         await page.setViewportSize({ width: view.width, height: HEIGHT });
         await untilSettled(page);
-        if (view.textScale !== 1)
+        if (view.textScale !== 1) {
           await page.evaluate(enlargeText, view.textScale);
+          // A long list places its rows again once they have grown.
+          await untilSettled(page);
+        }
         const found = await page.evaluate(layoutFaults, labels);
         faults.push(...found.map((fault) => `${view.name}: ${fault}`));
 

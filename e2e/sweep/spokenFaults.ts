@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 
 const BROKEN_VALUE =
   /\{\{\w*|\$t\(|\bundefined\b|\bNaN\b|\[object|Invalid Date/;
-/** A whole name or text such as `checkIn`, `search.count` or `help:search.count`. */
-const KEY = /(?<=: |")(?:\w+:)?[a-z]+(?:[A-Z]\w+|(?:\.[a-z]\w{3,})+)(?="|$)/;
+/** A whole name or text such as `checkIn`, `search.count` or `help:search.count`, but not the unit `kWh`. */
+const KEY = /(?<=: |")(?:\w+:)?[a-z]{2,}(?:[A-Z]\w+|(?:\.[a-z]\w{3,})+)(?="|$)/;
 
 /** What a screen reader would say, where that is a key or a value that went wrong. */
 export async function rawKeys(page: Page): Promise<string[]> {
