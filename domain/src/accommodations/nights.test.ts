@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { nightsAway, nightsByMonth, nightsByYear, nightsOf } from './nights.ts';
+import { nightsAway, nightsByMonth, nightsOf } from './nights.ts';
 import { anyAccommodations, between, listNights } from './testing/examples.ts';
 
 test.each([
@@ -14,11 +14,11 @@ test.each([
 
 test('a night belongs to the year and month of its evening', () => {
   const newYear = [between('2025-12-30', '2026-01-02')];
-  expect(nightsByYear(newYear)).toEqual({ 2025: 2, 2026: 1 });
+  expect(nightsAway(newYear, 2026)).toBe(1);
   expect(nightsByMonth(newYear)).toEqual({ '2025-12': 2, '2026-01': 1 });
   expect(nightsAway(newYear, 2025)).toBe(2);
-  expect(nightsByYear([between('2025-12-30', '2026-01-01')])).toEqual({
-    2025: 2,
+  expect(nightsByMonth([between('2025-12-30', '2026-01-01')])).toEqual({
+    '2025-12': 2,
   });
 });
 
@@ -37,8 +37,9 @@ test('a cancelled booking shows its nights but adds none', () => {
 });
 
 test('the last days of the calendar are counted like any others', () => {
-  expect(nightsByYear([between('9999-11-30', '9999-12-31')])).toEqual({
-    9999: 31,
+  expect(nightsByMonth([between('9999-11-30', '9999-12-31')])).toEqual({
+    '9999-11': 1,
+    '9999-12': 30,
   });
 });
 
@@ -52,7 +53,7 @@ test('totals, years and months agree with listing every night', () => {
 
       expect(nightsAway(accommodations)).toBe(nights.length);
       expect(nightsAway(accommodations, 2028)).toBe(within('2028'));
-      expect(nightsByYear(accommodations)[2027] ?? 0).toBe(within('2027'));
+      expect(nightsAway(accommodations, 2027)).toBe(within('2027'));
       expect(nightsByMonth(accommodations)).toEqual(
         Object.fromEntries(months.map((month) => [month, within(month)]))
       );

@@ -107,13 +107,3 @@ export function nightsByMonth(
   }
   return nights;
 }
-
-export function nightsByYear(
-  accommodations: readonly Booked[]
-): Record<number, number> {
-  const nights: Record<number, number> = {};
-  for (const [month, count] of Object.entries(nightsByMonth(accommodations))) {
-    nights[yearOf(month)] = (nights[yearOf(month)] ?? 0) + count;
-  }
-  return nights;
-}
