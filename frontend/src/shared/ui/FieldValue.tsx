@@ -14,7 +14,7 @@ export function FieldValue({ value, placeholder, icon }: FieldValueProps) {
       {icon && <Icon name={icon} size={20} />}
       <Text
         tone={value ? 'main' : 'secondary'}
-        numberOfLines={2}
+        numberOfLines={3}
         className="flex-1"
       >
         {value || placeholder}

@@ -7,6 +7,7 @@ import { useProblemMessage } from '@/entities/sync';
 import { problemOf } from '@/logbook/sync';
 import { useFormat } from '@/shared/i18n';
 import { MapView } from '@/shared/map';
+import { useHelp } from '@/shared/navigation/useHelp';
 import { Row } from '@/shared/ui/Row';
 import { StateView } from '@/shared/ui/StateView';
 import { Text } from '@/shared/ui/Text';
@@ -21,6 +22,7 @@ interface CampsiteResultsProps {
 export function CampsiteResults({ centre, onPick }: CampsiteResultsProps) {
   const { t } = useTranslation(['nearby', 'common']);
   const format = useFormat();
+  const help = useHelp('find-nearby-campsites');
   const {
     data: found,
     error,
@@ -40,6 +42,7 @@ export function CampsiteResults({ centre, onPick }: CampsiteResultsProps) {
         title={t('failed')}
         message={problem}
         action={retry}
+        secondAction={help}
         testID="nearby-failed"
       />
     );
@@ -54,6 +57,7 @@ export function CampsiteResults({ centre, onPick }: CampsiteResultsProps) {
         icon="tent"
         title={t('none.title')}
         message={message}
+        secondAction={help}
         testID="nearby-none"
       />
     );

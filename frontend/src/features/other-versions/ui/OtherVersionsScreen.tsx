@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Reviews } from '@/logbook/sync';
+import type { Action } from '@/shared/ui/action';
 import { Row } from '@/shared/ui/Row';
 import { ScreenFrame } from '@/shared/ui/ScreenFrame';
 import { StateView } from '@/shared/ui/StateView';
@@ -16,6 +17,7 @@ const MAX_CARDS = 10;
 interface OtherVersionsScreenProps
   extends VersionDecisions, RemovedWorkDecisions {
   header: ReactNode;
+  help: Action;
   reviews: Reviews | 'failed' | undefined;
   onUnlock: (tripId: string) => void;
   onClose: () => void;
@@ -23,6 +25,7 @@ interface OtherVersionsScreenProps
 
 export function OtherVersionsScreen({
   header,
+  help,
   reviews,
   onUnlock,
   onClose,
@@ -38,7 +41,12 @@ export function OtherVersionsScreen({
   if (!reviews) return framed(<StateView kind="loading" />);
   if (reviews === 'failed')
     return framed(
-      <StateView kind="error" message={t('problem.storage')} action={back} />
+      <StateView
+        kind="error"
+        message={t('problem.storage')}
+        action={back}
+        secondAction={help}
+      />
     );
 
   const cards = [
@@ -56,6 +64,7 @@ export function OtherVersionsScreen({
         title={t('versions.noneTitle')}
         message={t('versions.noneMessage')}
         action={back}
+        secondAction={help}
         testID="other-versions-none"
       />
     );

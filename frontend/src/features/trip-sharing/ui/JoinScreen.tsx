@@ -10,6 +10,7 @@ import { Text } from '@/shared/ui/Text';
 
 interface JoinScreenProps {
   header: ReactNode;
+  help: Action;
   /** After joining: the trip is on its way, or a sync has ended without it. */
   arrival?: 'fetching' | 'missing';
   /** Offered where joining cannot work yet, for want of a server or an identity. */
@@ -20,6 +21,7 @@ interface JoinScreenProps {
 
 export function JoinScreen({
   header,
+  help,
   arrival,
   setUp,
   onJoin,
@@ -37,6 +39,7 @@ export function JoinScreen({
             title={t('join.missingTitle')}
             message={t('join.missingMessage')}
             action={{ label: t('common:retry'), onPress: onCheckAgain }}
+            secondAction={help}
             testID="join-missing"
           />
         )}

@@ -8,6 +8,7 @@ import { useTrip } from '@/logbook';
 import { sync, useSyncValue } from '@/logbook/sync';
 import { PageHeader } from '@/shared/navigation/PageHeader';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { useHelp } from '@/shared/navigation/useHelp';
 
 export function JoinTripPage() {
   const { t } = useTranslation(['share', 'sync']);
@@ -30,6 +31,7 @@ export function JoinTripPage() {
   return (
     <JoinScreen
       header={<PageHeader title={t('join.title')} />}
+      help={useHelp()}
       arrival={
         tripId ? (fetching.isRunning ? 'fetching' : 'missing') : undefined
       }

@@ -5,6 +5,7 @@ import { OtherVersionsScreen } from '@/features/other-versions';
 import { sync, useReviews } from '@/logbook/sync';
 import { PageHeader } from '@/shared/navigation/PageHeader';
 import { useAppNavigation } from '@/shared/navigation/useAppNavigation';
+import { useHelp } from '@/shared/navigation/useHelp';
 import { showToast } from '@/shared/ui/toast';
 
 export function OtherVersionsPage() {
@@ -13,6 +14,7 @@ export function OtherVersionsPage() {
   return (
     <OtherVersionsScreen
       header={<PageHeader title={t('versions.title')} />}
+      help={useHelp()}
       reviews={useReviews()}
       onRestore={(id) =>
         sync.restoreVersion(id).then(() => showToast(t('versions.restored')))
