@@ -95,3 +95,17 @@ test('statistics split New Year, count a free night in the average and leave a l
     page.getByRole('img', { name: 'January, 0 nights' })
   ).toBeVisible();
 });
+
+test('a new filter shows its first result, wherever the list was scrolled to', async ({
+  page,
+}) => {
+  await seed(page, records.grownLogbook(10));
+  await page.goto('/accommodations');
+  const totals = shown(page, 'accommodation-list-totals');
+  await expect(totals).toContainText('150 accommodations');
+  await shown(page, 'accommodation-list-row').first().hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(totals).not.toBeInViewport();
+  await shown(page, 'accommodation-list-kind-hotel').click();
+  await expect(totals).toBeInViewport();
+});

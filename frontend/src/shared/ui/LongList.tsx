@@ -10,6 +10,9 @@ import { sizes } from '@/shared/theme';
 import { useBottomClearance } from './clearance';
 import { ListCell } from './ListCell';
 
+// Rows are most of what a tap costs, and the default draws half as many again out of sight.
+const DRAWN_PAST_THE_EDGE = 120;
+
 export interface LongListProps<Item> extends FlashListProps<Item> {
   /** Leaves room at the end for the screen's floating button. */
   underFab?: boolean;
@@ -23,6 +26,7 @@ export function LongList<Item>({ underFab, ...list }: LongListProps<Item>) {
     <FlashList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      drawDistance={DRAWN_PAST_THE_EDGE}
       CellRendererComponent={ListCell}
       // Otherwise a new first row would lie hidden above the top.
       maintainVisibleContentPosition={{ disabled: true }}

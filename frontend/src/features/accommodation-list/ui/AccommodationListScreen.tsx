@@ -113,6 +113,7 @@ export function AccommodationListScreen(props: AccommodationListScreenProps) {
       ) : (
         <SelectionList
           selected={selected}
+          filter={selection.filter}
           today={props.today}
           header={summary}
           empty={isLoading ? <StateView kind="loading" /> : noMatch}

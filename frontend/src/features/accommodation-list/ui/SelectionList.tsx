@@ -1,7 +1,18 @@
 import type { Day } from '@camper/domain/days';
 import type { Accommodation } from '@camper/domain/records';
-import { listItems } from '@camper/domain/selection';
-import { type ComponentType, type ReactElement, useMemo } from 'react';
+import {
+  type AccommodationFilter,
+  type ListItem,
+  listItems,
+} from '@camper/domain/selection';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  type ComponentType,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 
 import { useFormat } from '@/shared/i18n';
 import { LongList } from '@/shared/ui/LongList';
@@ -16,6 +27,8 @@ export interface EntryProps {
 
 interface SelectionListProps {
   selected: readonly Accommodation[];
+  /** A change of it leads back to the top. */
+  filter: AccommodationFilter;
   today: Day;
   header: ReactElement;
   empty: ReactElement;
@@ -24,6 +37,7 @@ interface SelectionListProps {
 
 export function SelectionList({
   selected,
+  filter,
   today,
   header,
   empty,
@@ -31,8 +45,13 @@ export function SelectionList({
 }: SelectionListProps) {
   const format = useFormat();
   const items = useMemo(() => listItems(selected, today), [selected, today]);
+  const list = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
   return (
     <LongList
+      ref={list}
       underFab
       data={items}
       keyExtractor={({ key }) => key}

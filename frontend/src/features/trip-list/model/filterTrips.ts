@@ -15,6 +15,6 @@ export function filterTrips(
   return trips.filter(
     (trip) =>
       (status === 'all' || (!trip.locked && trip.status === status)) &&
-      matches(searchableText(trip.title))
+      (!query || matches(searchableText(trip.title)))
   );
 }
