@@ -12,6 +12,8 @@ export const records = createRequire(import.meta.url)(
 );
 
 const MAX_DRAWN_PHOTOS = 40;
+// The browser closes a connection that sends it a hundred megabytes at once.
+const VALUES_PER_MESSAGE = 500;
 
 async function fillDatabases({
   values,
@@ -84,11 +86,15 @@ export async function seed(
   preferences: object = {}
 ): Promise<void> {
   await page.goto('/health');
-  await page.evaluate(fillDatabases, {
-    values: JSON.stringify(await records.storedValues(changes, preferences)),
-    photoIds: changes
-      .filter(({ entity }) => entity === 'photo')
-      .slice(0, MAX_DRAWN_PHOTOS)
-      .map(({ record }) => record.id),
-  });
+  const values = await records.storedValues(changes, preferences);
+  const photoIds = changes
+    .filter(({ entity }) => entity === 'photo')
+    .slice(0, MAX_DRAWN_PHOTOS)
+    .map(({ record }) => record.id);
+  for (let start = 0; start < values.length; start += VALUES_PER_MESSAGE) {
+    await page.evaluate(fillDatabases, {
+      values: JSON.stringify(values.slice(start, start + VALUES_PER_MESSAGE)),
+      photoIds: start === 0 ? photoIds : [],
+    });
+  }
 }
